@@ -1,0 +1,21 @@
+const base = require('./test/jest.base');
+
+module.exports = {
+  testTimeout: 60_000,
+  projects: [
+    {
+      ...base,
+      displayName: 'screens',
+      preset: '@react-native/jest-preset',
+      testMatch: ['**/*.test.tsx'],
+      testPathIgnorePatterns: ['/node_modules/', '<rootDir>/test/lan/'],
+      setupFilesAfterEnv: ['<rootDir>/test/screens.setup.js'],
+    },
+    {
+      ...base,
+      displayName: 'node',
+      testMatch: ['**/*.test.ts'],
+      testPathIgnorePatterns: ['/node_modules/', '<rootDir>/test/lan/'],
+    },
+  ],
+};

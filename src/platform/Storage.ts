@@ -1,0 +1,13 @@
+/** One key-value database. Every call rejects when the disk refuses it. */
+export interface Database {
+  getAllKeys(): Promise<string[]>;
+  getMany(keys: string[]): Promise<Record<string, string | null>>;
+  /** Writes all of the entries or none of them. */
+  setMany(entries: Record<string, string>): Promise<void>;
+  removeMany(keys: string[]): Promise<void>;
+  clear(): Promise<void>;
+}
+
+export interface Storage {
+  open(name: string): Database;
+}
