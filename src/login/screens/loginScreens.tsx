@@ -1,0 +1,3 @@
+import type { ScreenTable } from '../../ui/ScreenTable';
+
+export const loginScreens: (...stores: unknown[]) => ScreenTable<never> = () => ({});

@@ -1,0 +1,3 @@
+import type { ScreenTable } from '../../ui/ScreenTable';
+
+export const proScreens: (...stores: unknown[]) => ScreenTable<never> = () => ({});

@@ -1,0 +1,6 @@
+import { Screen } from '../../ui/Screen';
+import type { ScreenTable } from '../../ui/ScreenTable';
+
+export const terminalScreens: (...stores: unknown[]) => ScreenTable<'Hosts'> = () => ({
+  Hosts: { title: 'Hosts', render: () => <Screen>{null}</Screen> },
+});

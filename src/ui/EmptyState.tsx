@@ -1,0 +1,36 @@
+import type { LucideIcon } from 'lucide-react-native';
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Lamp } from './Lamp';
+import { Text } from './Text';
+import { SPACE } from './theme';
+
+interface Props {
+  icon: LucideIcon;
+  title: string;
+  detail?: string;
+  /** What the user can do next. */
+  children?: ReactNode;
+}
+
+export function EmptyState({ icon, title, detail, children }: Props): ReactElement {
+  return (
+    <View style={styles.empty}>
+      <Lamp icon={icon} size={84} />
+      <Text variant="heading" role="heading" style={styles.centred}>
+        {title}
+      </Text>
+      {detail !== undefined && (
+        <Text tone="muted" style={styles.centred}>
+          {detail}
+        </Text>
+      )}
+      {children}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  empty: { alignItems: 'center', gap: SPACE.m, padding: SPACE.l, paddingVertical: SPACE.xl },
+  centred: { textAlign: 'center' },
+});

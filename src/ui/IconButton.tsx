@@ -1,0 +1,26 @@
+import type { LucideIcon } from 'lucide-react-native';
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { Icon } from './Icon';
+import { Tappable } from './Tappable';
+import type { Tone } from './theme';
+
+interface Props {
+  label: string;
+  icon: LucideIcon;
+  onPress(): void;
+  tone?: Tone;
+  disabled?: boolean;
+}
+
+export function IconButton({ icon, tone = 'accent', onPress, ...rest }: Props): ReactElement {
+  return (
+    <Tappable style={styles.button} onPress={() => onPress()} {...rest}>
+      <Icon icon={icon} tone={tone} />
+    </Tappable>
+  );
+}
+
+const styles = StyleSheet.create({
+  button: { alignItems: 'center', justifyContent: 'center' },
+});

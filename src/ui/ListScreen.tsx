@@ -1,0 +1,82 @@
+import { useMemo, useState, type ReactElement, type ReactNode } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { DataProvider, LayoutProvider, RecyclerListView } from 'recyclerlistview';
+import { ScreenFrame } from './ScreenFrame';
+import { SPACE } from './theme';
+
+/** Only a first guess: each row is measured, so that large text fits. */
+const ESTIMATED_ROW_HEIGHT = 72;
+
+interface Props<Item> {
+  /** Scrolls away with the rows, and is all that shows when there are none. */
+  header: ReactNode;
+  items: readonly Item[];
+  keyOf(item: Item): string;
+  /** Runs again only for a different item, so a row that follows changes must be an `observer`. */
+  renderItem(item: Item): ReactElement;
+  footer?: ReactNode;
+  onEndReached?(): void;
+}
+
+type Cell<Item> = { kind: 'header'; content: ReactNode } | { kind: 'item'; content: Item };
+
+/** A screen of many rows, of which only those in sight are mounted. */
+export function ListScreen<Item>(props: Props<Item>): ReactElement {
+  const { header, items, keyOf, renderItem, footer, onEndReached } = props;
+  const window = useWindowDimensions();
+  const [width, setWidth] = useState(window.width);
+  const layout = useMemo(() => fullWidthLayout(width), [width]);
+
+  const keys = ['header', ...items.map(keyOf)];
+  const cells = new DataProvider(
+    (before: Cell<Item>, after: Cell<Item>) => before.content !== after.content,
+    index => String(keys[index]),
+  ).cloneWithRows([
+    { kind: 'header', content: header },
+    ...items.map(content => ({ kind: 'item', content })),
+  ]);
+
+  function renderCell(_type: unknown, cell: Cell<Item>): ReactElement {
+    if (cell.kind === 'header') return <View style={[styles.end, { width }]}>{cell.content}</View>;
+    return <View style={{ width }}>{renderItem(cell.content)}</View>;
+  }
+
+  return (
+    <ScreenFrame>
+      <View
+        style={styles.fill}
+        onLayout={event => setWidth(event.nativeEvent.layout.width || width)}
+      >
+        <RecyclerListView
+          dataProvider={cells}
+          layoutProvider={layout}
+          layoutSize={window}
+          rowRenderer={renderCell}
+          renderFooter={() => <View style={styles.end}>{footer}</View>}
+          onEndReached={onEndReached}
+          onEndReachedThresholdRelative={1}
+          scrollViewProps={{ keyboardShouldPersistTaps: 'handled' }}
+          canChangeSize
+          forceNonDeterministicRendering
+          suppressBoundedSizeException
+          style={styles.fill}
+        />
+      </View>
+    </ScreenFrame>
+  );
+}
+
+function fullWidthLayout(width: number): LayoutProvider {
+  return new LayoutProvider(
+    index => (index === 0 ? 'header' : 'item'),
+    (_type, size) => {
+      size.width = width;
+      size.height = ESTIMATED_ROW_HEIGHT;
+    },
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  end: { gap: SPACE.m, paddingHorizontal: SPACE.l, paddingVertical: SPACE.s },
+});
