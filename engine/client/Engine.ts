@@ -1,118 +1,55 @@
-/** The network that the app has chosen to scan. */
-export type LocalNetwork = {
-  interfaceName: string;
-  address: string;
-  prefixLength: number;
-  /** Android's handle of the network, in decimal. */
-  handle?: string;
-};
+import type {
+  AuthResult,
+  Banner,
+  BannerRequest,
+  ConnectRequest,
+  ConnectResult,
+  DnsRecord,
+  DnsRequest,
+  Echo,
+  ExecRequest,
+  ExecResult,
+  KeyPair,
+  LocalNetwork,
+  MdnsService,
+  Probe,
+  RecordType,
+  ShellOptions,
+  SshRead,
+} from './generated/messages';
 
-export type PortState = 'open' | 'closed' | 'filtered';
-export type Probe = { state: PortState; rttMs: number };
-export type Echo = { rttMs: number };
+export type {
+  AuthMethod,
+  AuthPrompt,
+  AuthResult,
+  Banner,
+  Certificate,
+  DnsRecord,
+  Echo,
+  ExecResult,
+  HostKey,
+  KeyPair,
+  LocalNetwork,
+  MdnsService,
+  PortState,
+  Probe,
+  RecordType,
+  ShellEnd,
+  ShellOptions,
+  SshRead,
+} from './generated/messages';
 
-export type RecordType = 'A' | 'AAAA' | 'CNAME' | 'MX' | 'TXT' | 'NS' | 'SOA' | 'SRV' | 'PTR';
-/** `name` and `text` are as `dig` prints them: names end in a dot, TXT strings are quoted. */
-export type DnsRecord = { name: string; type: RecordType; ttl: number; text: string };
-
-/** `names` are the alternative names, or else the common name. */
-export type Certificate = { names: string[]; issuer: string; expiresAtMs: number };
-/** `data` is base64, and empty if the server said nothing. */
-export type Banner = { data: string; certificate?: Certificate };
-
-export type MdnsService = {
-  /** Such as `_ipp._tcp`. */
-  type: string;
-  /** The instance name, unchanged. */
-  name: string;
-  /** Such as `printer.local`. Absent, like the port, from a service that has only TXT. */
-  hostname?: string;
-  addresses: string[];
-  port?: number;
-  /** Keys are in lower case. A key without a value has an empty one. */
-  txt: Record<string, string>;
-};
-
-/** Such as `ssh-ed25519` and `SHA256:…`. Every RSA key is `ssh-rsa`. */
-export type HostKey = { algorithm: string; fingerprint: string };
-export type AuthMethod = 'password' | 'key' | 'interactive';
-export type AuthPrompt = { text: string; echo: boolean };
-export type AuthResult =
-  | { kind: 'success' }
-  | { kind: 'failure'; remainingMethods: AuthMethod[]; partialSuccess: boolean }
-  | { kind: 'prompts'; name: string; instructions: string; prompts: AuthPrompt[] };
-
-export type ShellEnd =
-  | { kind: 'exited'; status?: number; signal?: string }
-  | { kind: 'disconnected'; message: string }
-  | { kind: 'connectionLost' }
-  | { kind: 'closed' };
-export type SshRead = { kind: 'data'; data: string } | { kind: 'end'; reason: ShellEnd };
-/** The first 64 KB of each stream, as text. */
-export type ExecResult = { exitStatus?: number; stdout: string; stderr: string };
-
-export type KeyPair = {
-  /** In OpenSSH's format, without a passphrase. */
-  privateKey: string;
-  /** A line for `authorized_keys`, without a comment. */
-  publicKey: string;
-  algorithm: string;
-  fingerprint: string;
-};
-
-export interface DnsOptions {
-  /** Addresses, each with an optional port: `192.168.1.1`, `10.0.0.2:5353`, `[fd00::1]:53`. */
-  servers: string[];
-  timeoutMs: number;
-}
-
-export interface BannerOptions {
-  /** Covers the connection, the handshake and the read. */
-  timeoutMs: number;
-  maxBytes: number;
-  /** Once something has arrived, a silence of this length ends the read. */
-  quietMs?: number;
-  /** Text to send before reading. */
-  send?: string;
-  tls?: boolean;
-  /** The name to ask for in the TLS handshake. */
-  serverName?: string;
-}
+export type DnsOptions = Omit<DnsRequest, 'name' | 'type'>;
+export type BannerOptions = Omit<BannerRequest, 'ip' | 'port'>;
+export type SshOptions = ConnectRequest;
+export type ExecOptions = Omit<ExecRequest, 'command'>;
 
 export interface MdnsBrowse {
   stop(): Promise<void>;
 }
 
-export interface SshOptions {
-  ip: string;
-  port: number;
-  /** Its algorithm is asked for first. Any other key ends the connection before login. */
-  trustedKey?: HostKey;
-  /** Also offers SHA-1 and CBC, after everything else. */
-  allowOldAlgorithms: boolean;
-  /** Covers the connection and the key exchange. Login steps have no limit of their own. */
-  timeoutMs: number;
-  /** A silent server is asked this often, and given up after three unanswered questions. */
-  keepaliveMs?: number;
-}
-
 export type SshConnectResult =
-  | { kind: 'connected'; connection: SshConnection }
-  | { kind: 'hostKeyUnknown'; hostKey: HostKey }
-  | { kind: 'hostKeyChanged'; hostKey: HostKey };
-
-export interface ShellOptions {
-  cols: number;
-  rows: number;
-  /** Runs in the terminal in place of the login shell. */
-  command?: string;
-}
-
-export interface ExecOptions {
-  /** Text. */
-  stdin?: string;
-  timeoutMs: number;
-}
+  { kind: 'connected'; connection: SshConnection } | Exclude<ConnectResult, { kind: 'connected' }>;
 
 /** A connection with at most one shell. It must be closed, also after it has ended by itself. */
 export interface SshConnection {

@@ -1,37 +1,8 @@
-export type ErrorKind =
-  // The phone's own failures. The first two pass when fewer sockets are in use.
-  | 'noDescriptors'
-  | 'noBuffers'
-  | 'networkDown'
-  | 'notPermitted'
-  | 'noLocalNetwork'
-  // Reaching a host.
-  | 'hostUnreachable'
-  | 'refused'
-  | 'timedOut'
-  | 'connectionLost'
-  | 'tlsFailed'
-  // Names. A DNS server that does not answer gives `noAnswer`.
-  | 'noSuchName'
-  | 'noRecords'
-  | 'serverFailed'
-  | 'noAnswer'
-  // SSH. With `disconnected`, the message is the server's own.
-  | 'notSsh'
-  | 'noCommonAlgorithm'
-  | 'disconnected'
-  | 'requestRefused'
-  | 'protocolError'
-  | 'closed'
-  // Keys.
-  | 'passphraseNeeded'
-  | 'wrongPassphrase'
-  | 'unsupportedKey'
-  | 'invalidKey'
-  // Faults of the app or the engine.
-  | 'invalidRequest'
-  | 'internal';
+import type { ErrorKind } from './generated/messages';
 
+export type { ErrorKind };
+
+/** The kinds are grouped and explained in `engine/src/error.rs`. */
 export class EngineError extends Error {
   override readonly name = 'EngineError';
 

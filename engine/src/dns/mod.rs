@@ -1,0 +1,4 @@
+mod exchange;
+pub mod lookup;
+mod record;
+pub mod resolve;

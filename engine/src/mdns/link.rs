@@ -1,0 +1,114 @@
+use std::collections::HashSet;
+use std::io;
+use std::net::{IpAddr, Ipv4Addr, SocketAddr};
+use std::time::Duration;
+
+use hickory_proto::rr::Record;
+use socket2::{Protocol, Socket, Type};
+use tokio::net::UdpSocket;
+use tokio::time::{Instant, sleep_until};
+
+use super::packet::{self, Question};
+use crate::error::{Error, ErrorKind, Result};
+use crate::net::sockets::Sockets;
+
+const GROUP_IP: Ipv4Addr = Ipv4Addr::new(224, 0, 0, 251);
+const GROUP: SocketAddr = SocketAddr::new(IpAddr::V4(GROUP_IP), 5353);
+const MAX_PACKET_LENGTH: usize = 9000;
+const FIRST_REPEAT: Duration = Duration::from_secs(1);
+
+/// Asks the local network, and hears its answers.
+///
+/// Each question leaves from two ports. From a port of our own it draws a direct answer at once,
+/// which Wi-Fi loses less often than multicast. Some devices answer only the standard port.
+pub struct Link {
+    direct: UdpSocket,
+    /// Absent if another app will not share the port.
+    standard: Option<UdpSocket>,
+    asked: HashSet<Question>,
+    repeat_at: Instant,
+    repeat_after: Duration,
+}
+
+impl Link {
+    pub fn open(sockets: &Sockets) -> Result<Self> {
+        let address = sockets.local_network()?.address;
+        let direct = open_direct(sockets, address).map_err(|error| match error.kind() {
+            io::ErrorKind::AddrNotAvailable => Error::new(ErrorKind::NetworkDown, error),
+            _ => error.into(),
+        })?;
+        let standard = match open_standard(sockets, address) {
+            Err(error) if error.kind() == io::ErrorKind::AddrInUse => None,
+            socket => Some(socket?),
+        };
+        Ok(Self {
+            direct,
+            standard,
+            asked: HashSet::new(),
+            repeat_at: Instant::now() + FIRST_REPEAT,
+            repeat_after: FIRST_REPEAT,
+        })
+    }
+
+    /// Sends those of the questions that are new, or due to be repeated.
+    pub async fn ask(&mut self, mut questions: Vec<Question>) -> Result<()> {
+        questions.retain(|question| self.asked.insert(question.clone()));
+        for mut query in packet::queries(questions) {
+            self.direct
+                .send_to(&query.to_vec().map_err(Error::invalid)?, GROUP)
+                .await?;
+            if let Some(standard) = &self.standard {
+                query.metadata.id = 0;
+                standard
+                    .send_to(&query.to_vec().map_err(Error::invalid)?, GROUP)
+                    .await?;
+            }
+        }
+        Ok(())
+    }
+
+    /// Waits for a packet and gives its answers, or gives none when it is time to ask again.
+    pub async fn hear(&mut self) -> Result<Vec<Record>> {
+        tokio::select! {
+            records = receive(&self.direct) => records,
+            Some(records) = async { Some(receive(self.standard.as_ref()?).await) } => records,
+            () = sleep_until(self.repeat_at) => {
+                self.asked.clear();
+                self.repeat_at = Instant::now() + self.repeat_after;
+                self.repeat_after *= 2;
+                Ok(Vec::new())
+            }
+        }
+    }
+}
+
+async fn receive(socket: &UdpSocket) -> Result<Vec<Record>> {
+    let mut bytes = Vec::with_capacity(MAX_PACKET_LENGTH);
+    socket.recv_buf_from(&mut bytes).await?;
+    Ok(packet::answers(&bytes).unwrap_or_default())
+}
+
+fn open_direct(sockets: &Sockets, address: Ipv4Addr) -> io::Result<UdpSocket> {
+    let socket = open_sender(sockets, address)?;
+    socket.bind(&SocketAddr::from((address, 0)).into())?;
+    UdpSocket::from_std(socket.into())
+}
+
+fn open_standard(sockets: &Sockets, address: Ipv4Addr) -> io::Result<UdpSocket> {
+    let socket = open_sender(sockets, address)?;
+    socket.set_reuse_address(true)?;
+    socket.set_reuse_port(true)?;
+    // Linux would also deliver what other programs have subscribed to on other interfaces.
+    #[cfg(target_os = "linux")]
+    socket.set_multicast_all_v4(false)?;
+    socket.bind(&SocketAddr::from((Ipv4Addr::UNSPECIFIED, GROUP.port())).into())?;
+    socket.join_multicast_v4(&GROUP_IP, &address)?;
+    UdpSocket::from_std(socket.into())
+}
+
+fn open_sender(sockets: &Sockets, address: Ipv4Addr) -> io::Result<Socket> {
+    let socket = sockets.open(GROUP, Type::DGRAM, Protocol::UDP)?;
+    socket.set_multicast_if_v4(&address)?;
+    socket.set_multicast_ttl_v4(255)?;
+    Ok(socket)
+}

@@ -1,0 +1,40 @@
+use std::collections::HashMap;
+use std::sync::Arc;
+
+use parking_lot::Mutex;
+use tokio_util::sync::{CancellationToken, DropGuard};
+
+/// Things that stay open between requests, by id.
+pub struct Table<T>(Mutex<HashMap<u32, (Arc<T>, DropGuard)>>);
+
+impl<T> Default for Table<T> {
+    fn default() -> Self {
+        Self(Mutex::default())
+    }
+}
+
+impl<T> Table<T> {
+    pub fn insert(&self, id: u32, value: T) {
+        let removed = CancellationToken::new().drop_guard();
+        self.0.lock().insert(id, (Arc::new(value), removed));
+    }
+
+    /// Also ends all work on the entry.
+    pub fn remove(&self, id: u32) -> Option<Arc<T>> {
+        self.0.lock().remove(&id).map(|(value, _)| value)
+    }
+
+    /// Gives nothing if the entry is gone, or goes before the work is done.
+    pub async fn with<F: Future>(
+        &self,
+        id: u32,
+        work: impl FnOnce(Arc<T>) -> F,
+    ) -> Option<F::Output> {
+        let (value, removed) = {
+            let entries = self.0.lock();
+            let (value, removed) = entries.get(&id)?;
+            (value.clone(), removed.token().clone())
+        };
+        removed.run_until_cancelled(work(value)).await
+    }
+}
