@@ -1,0 +1,90 @@
+import { oneLine } from '../../net/networkText';
+import type { Evidence } from './Evidence';
+
+/** Something that a device can show. It names what a scan must ask for in order to see it. */
+export interface Sign {
+  ports: number[];
+  serviceTypes: string[];
+  /** Says what was seen, as the start of a sentence, or nothing if the device does not show it. */
+  seenIn(evidence: Evidence): string | undefined;
+}
+
+const MAX_QUOTE_LENGTH = 40;
+const MODEL_KEYS = ['model', 'am', 'rpmd', 'md', 'mn', 'vendor', 'manufacturer'];
+
+export const gateway: Sign = {
+  ports: [],
+  serviceTypes: [],
+  seenIn: ({ isGateway }) => (isGateway ? "it is this network's gateway" : undefined),
+};
+
+/** Any one of these ports is open. */
+export function port(...ports: number[]): Sign {
+  return {
+    ports,
+    serviceTypes: [],
+    seenIn({ openPorts }) {
+      const open = ports.find(each => openPorts.includes(each));
+      return open === undefined ? undefined : `port ${open} is open`;
+    },
+  };
+}
+
+/** Any one of these mDNS services is announced. */
+export function service(...serviceTypes: string[]): Sign {
+  return {
+    ports: [],
+    serviceTypes,
+    seenIn({ services }) {
+      const announced = services.find(each => serviceTypes.includes(each.type));
+      return announced && `it announces ${announced.type}`;
+    },
+  };
+}
+
+/** A TXT record gives a make or model that fits. */
+export function model(pattern: RegExp): Sign {
+  return textSign('it says that it is', pattern, ({ services }) =>
+    services.flatMap(({ txt }) => MODEL_KEYS.map(key => txt[key])),
+  );
+}
+
+export function banner(pattern: RegExp): Sign {
+  return textSign('it answers with', pattern, ({ banners }) => Object.values(banners));
+}
+
+/** The host name fits, leaving its domain aside. */
+export function name(pattern: RegExp): Sign {
+  return textSign('it is named', pattern, ({ hostname }) => [hostname?.split('.')[0]]);
+}
+
+/** The host name holds one of these words whole: `tv` fits `den-tv2`, and not `cctv`. */
+export function nameWord(spacedWords: string): Sign {
+  return name(new RegExp(`(^|[^a-z])(${spacedWords.replaceAll(' ', '|')})([^a-z]|$)`, 'i'));
+}
+
+export function both(first: Sign, second: Sign): Sign {
+  return {
+    ports: [...first.ports, ...second.ports],
+    serviceTypes: [...first.serviceTypes, ...second.serviceTypes],
+    seenIn(evidence) {
+      const seen = [first.seenIn(evidence), second.seenIn(evidence)];
+      return seen.includes(undefined) ? undefined : seen.join(' and ');
+    },
+  };
+}
+
+function textSign(
+  lead: string,
+  pattern: RegExp,
+  textsOf: (evidence: Evidence) => (string | undefined)[],
+): Sign {
+  return {
+    ports: [],
+    serviceTypes: [],
+    seenIn(evidence) {
+      const text = textsOf(evidence).find(each => each && pattern.test(each));
+      return text && `${lead} “${oneLine(text, MAX_QUOTE_LENGTH)}”`;
+    },
+  };
+}
