@@ -53,12 +53,15 @@ export function banner(pattern: RegExp): Sign {
   return textSign('it answers with', pattern, ({ banners }) => Object.values(banners));
 }
 
-/** The host name fits, leaving its domain aside. */
+/** The host name fits, leaving its domain aside, or the name of the device's web page does. */
 export function name(pattern: RegExp): Sign {
-  return textSign('it is named', pattern, ({ hostname }) => [hostname?.split('.')[0]]);
+  return textSign('it is named', pattern, ({ hostname, services }) => [
+    hostname?.split('.')[0],
+    services.find(each => each.type === '_http._tcp')?.name,
+  ]);
 }
 
-/** The host name holds one of these words whole: `tv` fits `den-tv2`, and not `cctv`. */
+/** A name holds one of these words whole: `tv` fits `den-tv2`, and not `cctv`. */
 export function nameWord(spacedWords: string): Sign {
   return name(new RegExp(`(^|[^a-z])(${spacedWords.replaceAll(' ', '|')})([^a-z]|$)`, 'i'));
 }
