@@ -12,7 +12,7 @@ export interface OtherInterface {
 }
 
 const INTERFACE = 'lab0';
-const COUNTERS = 'inet counters';
+const COUNTERS = 'inet phone';
 
 /** The test's own network namespace. Whatever the test starts runs on this phone. */
 export class Phone {
