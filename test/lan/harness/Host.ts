@@ -40,7 +40,7 @@ export class Host implements Machine {
     private readonly phone: Phone,
   ) {
     this.ip = spec.ip;
-    this.linkLocal = `fe80::${socket.port.replace('port', '')}`;
+    this.linkLocal = `fe80::${socket.number}`;
     this.system = new Program(
       'unshare',
       '--net',

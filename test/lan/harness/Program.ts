@@ -33,12 +33,16 @@ export class Program {
   }
 
   async waitForLog(text: string, times = 1): Promise<void> {
-    const command = this.unshare.spawnargs.join(' ');
-    await waitUntil(`"${text}" is printed by ${command}`, () => {
-      if (this.log().split(text).length > times) return true;
-      if (this.hasEnded) throw new Error(`${command} ended early:\n${this.log()}`);
-      return false;
-    });
+    try {
+      await waitUntil(`"${text}" is printed`, () => {
+        if (this.log().split(text).length > times) return true;
+        if (this.hasEnded) throw new Error('The program ended early.');
+        return false;
+      });
+    } catch (cause) {
+      const command = this.unshare.spawnargs.join(' ');
+      throw new Error(`${command}\nnever printed "${text}". Its log:\n${this.log()}`, { cause });
+    }
   }
 
   async stop(): Promise<void> {

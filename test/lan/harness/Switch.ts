@@ -7,7 +7,7 @@ import { waitUntil } from './waitUntil';
 export type Delay = { ms: number; jitterMs?: number };
 
 /** Where a cable ends in the switch. */
-export type Socket = { port: string; bridge: string };
+export type Socket = { number: number; port: string; bridge: string };
 
 const NAMESPACE = 'switch';
 const IN_SWITCH = ['nsenter', `--net=/run/netns/${NAMESPACE}`] as const;
@@ -30,8 +30,9 @@ export class Switch {
   }
 
   async addSocket(delay?: Delay): Promise<Socket> {
-    const port = `port${++this.sockets}`;
-    return { port, bridge: delay?.ms ? await this.addDelayedBridge(port, delay) : BRIDGE };
+    const number = ++this.sockets;
+    const port = `port${number}`;
+    return { number, port, bridge: delay?.ms ? await this.addDelayedBridge(port, delay) : BRIDGE };
   }
 
   async stop(): Promise<void> {

@@ -1,6 +1,8 @@
+import { spawn } from 'node:child_process';
 import { readFileSync } from 'node:fs';
 import { UNPRIVILEGED } from './isolation';
 import { attempt, run, script } from './run';
+import { waitUntil } from './waitUntil';
 
 const ISOLATE = 'test/lan/isolate';
 
@@ -24,6 +26,17 @@ test('no process outlives a run', async () => {
   await run(ISOLATE, ...script('setsid --fork sleep 86400 >/dev/null 2>&1'));
 
   expect(await run('ps', 'ax')).not.toContain('sleep 86400');
+});
+
+test('a run that is told to end takes its processes along', async () => {
+  const isSleeping = async () => /^sleep 86400$/m.test(await run('ps', 'axo', 'args'));
+  const isolate = spawn(ISOLATE, ['sleep', '86400'], { stdio: 'ignore' });
+  await waitUntil('the command runs', isSleeping);
+
+  isolate.kill('SIGTERM');
+
+  const ended = waitUntil('the command has ended', async () => !(await isSleeping()));
+  await expect(ended).resolves.toBeUndefined();
 });
 
 test('a run ends with the status of its command', async () => {
