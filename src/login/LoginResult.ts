@@ -1,11 +1,16 @@
 import type { SshConnection } from 'lanterm-engine/client/Engine';
 
+/** Whoever is given the connection must close it. */
+export interface LoggedIn {
+  kind: 'loggedIn';
+  connection: SshConnection;
+}
+
 export interface LoginFailure {
   kind: 'failed';
   message: string;
   detail: string;
 }
 
-/** Whoever is given a connection must close it. */
-export type LoginResult =
-  { kind: 'loggedIn'; connection: SshConnection } | LoginFailure | { kind: 'cancelled' };
+export type NoLogin = LoginFailure | { kind: 'cancelled' };
+export type LoginResult = LoggedIn | NoLogin;

@@ -1,0 +1,11 @@
+import { z } from 'zod';
+import { parsedBy } from './parsedBy';
+import { parsePastedKey } from './pastedKey';
+
+export const keyFormSchema = z.object({
+  name: z.string(),
+  privateKey: parsedBy(parsePastedKey),
+  passphrase: z.string(),
+});
+
+export type KeyDraft = z.output<typeof keyFormSchema>;
