@@ -5,7 +5,6 @@ import { startBrowse } from './mdnsBrowse';
 import { type Call, sendThrough } from './send';
 import { sshConnection } from './sshConnection';
 
-/** Each request starts with its `op`: iOS picks out the mDNS ones by their first characters. */
 export function createEngine(call: Call): Engine {
   const send = sendThrough(call);
   let localNetwork: LocalNetwork | undefined;

@@ -12,6 +12,8 @@ use crate::mdns::browse::Browses;
 use crate::messages::Request;
 use crate::net::sockets::Sockets;
 use crate::net::{banner, ping, probe};
+use crate::ssh::connections::Connections;
+use crate::ssh::keys;
 
 /// What requests share. A reset replaces it, which closes everything that it held.
 #[derive(Clone, Default)]
@@ -19,11 +21,15 @@ pub struct Context {
     pub sockets: Sockets,
     pub reset: CancellationToken,
     browses: Arc<Browses>,
+    connections: Arc<Connections>,
 }
 
 pub fn dispatch(request: Request, context: &Context) -> BoxFuture<'_, Result<Value>> {
     let Context {
-        sockets, browses, ..
+        sockets,
+        browses,
+        connections,
+        ..
     } = context;
     match request {
         Request::Reset | Request::SetLocalNetwork { .. } => answer(async { Ok(()) }),
@@ -41,9 +47,11 @@ pub fn dispatch(request: Request, context: &Context) -> BoxFuture<'_, Result<Val
         Request::MdnsStart(request) => answer(browses.start(sockets, request)),
         Request::MdnsNext { id } => answer(browses.next(id)),
         Request::MdnsStop { id } => answer(async move { browses.stop(id) }.map(Ok)),
-        _ => {
-            answer(async { Err::<(), _>(crate::error::Error::invalid("This engine has no SSH.")) })
-        }
+        Request::SshConnect(request) => answer(connections.connect(sockets, request)),
+        Request::Ssh { id, action } => answer(connections.act(id, action)),
+        Request::SshClose { id } => answer(connections.close(id).map(Ok)),
+        Request::KeyGenerate => answer(async { keys::generate() }),
+        Request::KeyImport { text, passphrase } => answer(keys::import(text, passphrase)),
     }
 }
 

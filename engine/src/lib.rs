@@ -10,6 +10,9 @@ mod error;
 mod mdns;
 mod messages;
 mod net;
+mod phone;
+mod ssh;
 mod table;
 
 pub use engine::Engine;
+pub use phone::c::lanterm_call;

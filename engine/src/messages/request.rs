@@ -41,7 +41,6 @@ pub enum Request {
         name: String,
         timeout_ms: Milliseconds,
     },
-    // On iOS the native module answers these three with the system's Bonjour.
     MdnsStart(BrowseRequest),
     MdnsNext {
         id: u32,

@@ -1,0 +1,12 @@
+mod auth;
+mod config;
+mod connect;
+mod connection;
+pub mod connections;
+mod events;
+mod exec;
+mod failure;
+pub mod keys;
+mod old_pem;
+mod shell;
+mod wire;
