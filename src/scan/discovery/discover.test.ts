@@ -1,0 +1,136 @@
+import { fakeLan, hostsInARow, linkAt } from '../../../test/scan/fakeLan';
+import { openPortsOf } from '../../../test/scan/recordScans';
+import { QUICK_PORTS } from '../sweep';
+
+const HOST = '192.168.1.200';
+const PHONE = '192.168.1.23';
+const SILENT = { echo: false, otherPorts: 'filtered' };
+
+describe('what is listed', () => {
+  test.each([
+    ['accepts one port', { ...SILENT, open: [8009] }],
+    ['refuses one port', { ...SILENT, closed: [445] }],
+    ['answers ping', { otherPorts: 'filtered' }],
+    ['answers mDNS', { ...SILENT, services: [{ type: '_http._tcp' }] }],
+    ['answers ping after 600 ms', { otherPorts: 'filtered', delayMs: 600 }],
+    ['answers its last echo', { otherPorts: 'filtered', drops: ({ atMs }) => atMs < 1000 }],
+  ])('a device that only %s is listed', async (_, host) => {
+    const { listed } = await fakeLan({ [HOST]: host }).discover();
+
+    expect(listed).toEqual([HOST]);
+  });
+
+  test('the phone is listed without being probed', async () => {
+    const lan = fakeLan();
+
+    const { found } = await lan.discover();
+
+    expect(found[PHONE].isPhone).toBe(true);
+    expect(lan.sent({ ip: PHONE })).toEqual([]);
+  });
+
+  test('a service with an address in another subnet makes no device', async () => {
+    const services = [{ type: '_http._tcp', addresses: ['10.10.10.106', 'fe80::1'] }];
+
+    const { listed } = await fakeLan({ [HOST]: { ...SILENT, services } }).discover();
+
+    expect(listed).toEqual([]);
+  });
+
+  test('a device is marked when only mDNS shows that it is there', async () => {
+    const services = [{ type: '_http._tcp' }];
+    const lan = fakeLan({ [HOST]: { ...SILENT, services }, '192.168.1.9': { services } });
+
+    const { found } = await lan.discover();
+
+    expect(found[HOST].onlyByMdns).toBe(true);
+    expect(found['192.168.1.9'].onlyByMdns).toBe(false);
+  });
+});
+
+describe('ports', () => {
+  test('an empty address is tried once on each quick port and on no other', async () => {
+    const lan = fakeLan();
+
+    await lan.discover();
+
+    expect(lan.sent({ kind: 'tcp', ip: HOST }).map(({ port }) => port)).toEqual(QUICK_PORTS);
+  });
+
+  test('a device is also tried on the extra ports', async () => {
+    const { found } = await fakeLan({ [HOST]: { open: [80, 631] } }).discover();
+
+    expect(openPortsOf(found[HOST])).toEqual([80, 631]);
+  });
+
+  test('a port whose first try is lost is never reported as filtered', async () => {
+    const drops = ({ port }) => port === 22 && lan.sent({ ip: HOST, port }).length === 1;
+    const lan = fakeLan({ [HOST]: { open: [22], drops } });
+    const reports = [];
+
+    await lan.discover({ onFinding: finding => reports.push(...finding.ports) });
+
+    const states = reports.filter(({ port }) => port === 22).map(({ state }) => state);
+    expect(new Set(states)).toEqual(new Set(['open']));
+  });
+
+  test('a port that stays silent twice is filtered', async () => {
+    const lan = fakeLan({ [HOST]: { otherPorts: 'filtered' } });
+
+    const { found } = await lan.discover();
+
+    expect(lan.sent({ ip: HOST, port: 22 })).toHaveLength(2);
+    expect(found[HOST].ports).toContainEqual({ port: 22, state: 'filtered' });
+  });
+});
+
+describe('pace', () => {
+  test('32 hosts are probed at once', async () => {
+    const lan = fakeLan();
+
+    await lan.discover();
+
+    expect(lan.sent({ kind: 'tcp', port: 22, atMs: 0 })).toHaveLength(32);
+  });
+
+  test('a /24 of forty devices takes at most eight turns of 400 ms', async () => {
+    const firewalled = hostsInARow(200, 10, { otherPorts: 'filtered' });
+
+    const { tookMs } = await fakeLan({ ...hostsInARow(100, 30), ...firewalled }).discover();
+
+    expect(Math.round(tookMs / 400)).toBe(8);
+  });
+
+  test('a device that answers ping is listed before the first turn is over', async () => {
+    const { listedAtMs } = await fakeLan({ [HOST]: {} }).discover();
+
+    expect(listedAtMs[HOST]).toBeLessThan(400);
+  });
+
+  test('a device that has answered gets its ports probed in the next turn', async () => {
+    const lan = fakeLan({ [HOST]: {} });
+
+    await lan.discover();
+
+    expect(lan.sent({ kind: 'tcp', ip: HOST })[0].atMs).toBe(400);
+  });
+
+  test("a /22 never fills Android's neighbour table", async () => {
+    const lan = fakeLan();
+
+    await lan.discover({ link: linkAt('10.0.21.50', 22) });
+
+    for (let fromMs = 0; fromMs < 13_000; fromMs += 100) {
+      const recent = lan.network.sent.filter(({ atMs }) => atMs >= fromMs && atMs < fromMs + 3000);
+      expect(new Set(recent.map(({ ip }) => ip)).size).toBeLessThan(960);
+    }
+  });
+
+  test('progress counts every address of the subnet once', async () => {
+    const { progress } = await fakeLan(hostsInARow(100, 5)).discover();
+
+    expect(progress).toEqual(
+      Array.from({ length: 254 }, (_, n) => ({ probed: n + 1, total: 254 })),
+    );
+  });
+});

@@ -1,0 +1,31 @@
+const MAX_PORTS_AT_ONCE = 256;
+const GROWTH = 1.1;
+
+// One loss is ordinary on Wi-Fi.
+const LOSSES_UNTIL_OVERLOADED = 2;
+// By then the scan has been at its slowest for a while, so its speed is not the cause.
+const LOSSES_UNTIL_GONE = 14;
+
+/**
+ * How many ports of a host may be tried at once. It follows the checks: repeats, during the scan,
+ * of a probe that the host is known to answer.
+ */
+export class Pace {
+  private window = MAX_PORTS_AT_ONCE;
+  private lossesInARow = 0;
+
+  get portsAtOnce(): number {
+    return Math.floor(this.window);
+  }
+
+  get isOverloaded(): boolean {
+    return this.lossesInARow >= LOSSES_UNTIL_OVERLOADED && this.lossesInARow < LOSSES_UNTIL_GONE;
+  }
+
+  noteCheck(answered: boolean): void {
+    this.lossesInARow = answered ? 0 : this.lossesInARow + 1;
+    if (answered) this.window = Math.min(this.window * GROWTH, MAX_PORTS_AT_ONCE);
+    else if (this.isOverloaded) this.window = Math.max(this.window / 2, 1);
+    else if (this.lossesInARow === LOSSES_UNTIL_GONE) this.window = MAX_PORTS_AT_ONCE;
+  }
+}

@@ -1,0 +1,81 @@
+import type { PortState } from 'lanterm-engine/client/Engine';
+import pLimit from 'p-limit';
+import { mindsIdleConnections } from '../../net/ports/portRoles';
+import { probePort, sendEcho } from '../probes';
+import type { Run } from '../Run';
+import { PROBE_TIMEOUT_MS } from '../sweep';
+import { Pace } from './Pace';
+import { MAX_TIMEOUT_MS, RoundTrips } from './RoundTrips';
+
+const CHECK_INTERVAL_MS = 100;
+const MAX_CHECK_PATIENCE = 8;
+
+/** Tries the ports of one host as fast as it can answer. */
+export class ScannedHost {
+  /** A packet to or from this host is known to have been lost. */
+  isLossy = false;
+  readonly pace = new Pace();
+  private readonly roundTrips = new RoundTrips();
+  private readonly limit = pLimit(this.pace.portsAtOnce);
+  private checkPort: number | undefined;
+  private hasEchoed = false;
+
+  constructor(
+    private readonly run: Run,
+    private readonly ip: string,
+  ) {
+    run.inBackground(this.keepChecking());
+  }
+
+  tryPort(port: number, isRetry: boolean): Promise<PortState> {
+    return this.limit(async () => {
+      const unmeasuredMs = isRetry ? MAX_TIMEOUT_MS : PROBE_TIMEOUT_MS;
+      const state = await this.probe(port, this.roundTrips.timeoutMs ?? unmeasuredMs);
+      if (state !== 'filtered' && isRetry) this.isLossy = true;
+      // A refusal costs the host least.
+      if (state === 'closed') this.checkPort = port;
+      if (state === 'open' && !mindsIdleConnections(port)) this.checkPort ??= port;
+      return state;
+    });
+  }
+
+  /** Only a question that the host is known to answer can tell loss from a firewall's silence. */
+  private async keepChecking(): Promise<void> {
+    let patience = 1;
+    for (;;) {
+      const usualMs = this.roundTrips.timeoutMs ?? PROBE_TIMEOUT_MS;
+      const answered = await this.check(Math.min(usualMs * patience, MAX_TIMEOUT_MS));
+      // The answer may only have been late, which a longer wait will measure.
+      patience = answered ? 1 : Math.min(patience * 2, MAX_CHECK_PATIENCE);
+      await this.run.sleep(CHECK_INTERVAL_MS);
+    }
+  }
+
+  private check(timeoutMs: number): Promise<boolean> {
+    const port = this.checkPort;
+    return port === undefined ? this.checkByEcho(timeoutMs) : this.checkByPort(port, timeoutMs);
+  }
+
+  private async checkByPort(port: number, timeoutMs: number): Promise<boolean> {
+    const answered = (await this.probe(port, timeoutMs)) !== 'filtered';
+    if (!answered) this.isLossy = true;
+    this.pace.noteCheck(answered);
+    this.limit.concurrency = this.pace.portsAtOnce;
+    return answered;
+  }
+
+  /** Many hosts ration their echo replies, so a lost one does not slow the scan. */
+  private async checkByEcho(timeoutMs: number): Promise<boolean> {
+    const echo = await sendEcho(this.run, this.ip, timeoutMs);
+    if (echo) this.roundTrips.add(echo.rttMs);
+    else if (this.hasEchoed) this.isLossy = true;
+    this.hasEchoed ||= echo !== undefined;
+    return echo !== undefined;
+  }
+
+  private async probe(port: number, timeoutMs: number): Promise<PortState> {
+    const { state, rttMs } = await probePort(this.run, this.ip, port, timeoutMs);
+    if (state !== 'filtered') this.roundTrips.add(rttMs);
+    return state;
+  }
+}
