@@ -7,7 +7,7 @@ import { newId } from '../storage/newId';
 import { isoDate } from '../time/timeText';
 import type { Host } from './Host';
 import type { KeyDraft } from './keyForm';
-import type { Outcome } from './Outcome';
+import { DONE, type Outcome } from './Outcome';
 import type { SavedList } from './SavedList';
 import { algorithmOf, type SshKey } from './SshKey';
 import type { Vault } from './Vault';
@@ -59,10 +59,10 @@ export class KeyStore {
     return this.deps.hostList.all.filter(host => host.keyId === key.id);
   }
 
-  async generate(name = ''): Promise<Outcome<SshKey>> {
+  async generate(): Promise<Outcome<SshKey>> {
     if (!this.deps.entitlement.isPro) return { kind: 'needsPro' };
     const pair = await this.deps.engine.keyGenerate();
-    return this.add(oneLine(name) || this.unusedName('Lanterm key'), pair);
+    return this.add(this.unusedName('Lanterm key'), pair);
   }
 
   /** The passphrase is needed only now: from here on the keychain guards the key. */
@@ -77,6 +77,13 @@ export class KeyStore {
     const twin = this.all.find(key => key.fingerprint === pair.fingerprint);
     if (twin) return badKey('privateKey', `You already have this key, as “${twin.name}”.`);
     return this.add(oneLine(name) || this.unusedName('Imported key'), pair);
+  }
+
+  /** A blank name leaves the key's name as it is. */
+  async rename(key: SshKey, name: string): Promise<Outcome> {
+    if (!this.deps.entitlement.isPro) return { kind: 'needsPro' };
+    const saved = await this.deps.keyList.update(key.id, { name: oneLine(name) || key.name });
+    return saved ? DONE : { kind: 'notSaved' };
   }
 
   /** Goes ahead only if `confirm` agrees, having been told which hosts would lose their key. */

@@ -5,6 +5,7 @@ import { parseTarget } from '../net/typedTarget';
 import { tidy } from '../net/typedText';
 import type { Host } from './Host';
 import { parsedBy } from './parsedBy';
+import type { SshKey } from './SshKey';
 
 const SSH_PORT = 22;
 const MAX_USERNAME_LENGTH = 255;
@@ -58,7 +59,8 @@ export const EMPTY_HOST_FIELDS: HostFields = {
   allowOldAlgorithms: false,
 };
 
-export function fieldsOf(host: Host): HostFields {
+/** `key` is the host's key, unless that has been deleted. */
+export function fieldsOf(host: Host, key: SshKey | undefined): HostFields {
   return {
     label: host.label === host.host ? '' : host.label,
     host: host.host,
@@ -67,7 +69,7 @@ export function fieldsOf(host: Host): HostFields {
     authType: host.authType,
     password: '',
     keepsPassword: host.passwordId !== undefined,
-    keyId: host.keyId ?? '',
+    keyId: key?.id ?? '',
     startCommand: host.startCommand ?? '',
     allowOldAlgorithms: host.allowOldAlgorithms,
   };

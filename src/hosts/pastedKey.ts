@@ -5,7 +5,7 @@ import { tidy } from '../net/typedText';
 const MAX_LENGTH = 65_536;
 
 const PEM_BLOCK = /BEGIN ((?:[A-Z]+ )?PRIVATE KEY)-*(.*?)-*END \1/;
-const PEM_CIPHER = /Proc-Type: ?4,ENCRYPTED[ >]*DEK-Info: ?([\w-]+,[\dA-F]+)/i;
+const PEM_CIPHER = /Proc-Type: ?4,ENCRYPTED[ >]*DEK-Info: ?([\w-]+,(?:[\dA-F]{16}){1,2})/i;
 const PUTTY_START = 'PuTTY-User-Key-File-';
 const PUBLIC_KEY = /BEGIN (\w+ )?PUBLIC KEY|(ssh|ecdsa)-\S{1,60} AAAA/;
 

@@ -3,6 +3,7 @@ import { EngineError } from 'lanterm-engine/client/EngineError';
 import { action, makeObservable, observable, observableRef, runInAction } from 'mobx';
 import type { Cancel } from '../platform/Cancel';
 import type { Clock } from '../platform/Clock';
+import { newId } from '../storage/newId';
 import { cancelled, failed } from './failures';
 import type { Prompts, Question, YesOrNo } from './Question';
 import { linksIn, plainLines } from './serverText';
@@ -18,7 +19,6 @@ export class Dialogue {
   step: LoginStep = 'unlocking';
   banner = '';
   question: Question | undefined = undefined;
-  private rounds = 0;
   private ended = false;
   private interrupt: Cancel | undefined = undefined;
   private readonly connections = new Set<SshConnection>();
@@ -47,7 +47,7 @@ export class Dialogue {
   }
 
   prompt(prompts: Prompts): Promise<string[] | undefined> {
-    return this.ask(answer => ({ kind: 'prompts', round: ++this.rounds, ...prompts, answer }));
+    return this.ask(answer => ({ kind: 'prompts', id: newId(), ...prompts, answer }));
   }
 
   /** Starts nothing once the login has ended, and rejects as soon as it does. */

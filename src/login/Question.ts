@@ -19,10 +19,11 @@ export type YesOrNoQuestion = YesOrNo & { answer(agrees: boolean): void };
 
 export interface PromptsQuestion extends Prompts {
   kind: 'prompts';
-  /** Tells one round from the next, which may read the same. */
-  round: number;
+  /** Keeps what was typed for one round out of any other, which may read the same. */
+  id: string;
   /** Takes one answer for each prompt, or nothing to give up. */
   answer(answers: string[] | undefined): void;
 }
 
 export type Question = YesOrNoQuestion | PromptsQuestion;
+export type QuestionOf<Kind extends Question['kind']> = Extract<Question, { kind: Kind }>;

@@ -1,0 +1,64 @@
+import { observer } from 'mobx-react-lite';
+import { ActivityIndicator, ScrollView, StyleSheet, View } from 'react-native';
+import { hostAddress } from '../../hosts/Host';
+import { Button } from '../../ui/Button';
+import { Text } from '../../ui/Text';
+import { SPACE, useColors } from '../../ui/theme';
+import type { LoginStep } from '../Dialogue';
+import type { Login } from '../Login';
+import { QuestionView } from './QuestionView';
+import { ServerMessage } from './ServerMessage';
+
+const STEP_TEXTS: Record<LoginStep, string> = {
+  unlocking: 'Unlocking…',
+  connecting: 'Connecting…',
+  loggingIn: 'Logging in…',
+  installingKey: 'Adding the key…',
+  provingKey: 'Trying the key…',
+};
+
+/** How far a login has come, what the server says, and what the user is asked. */
+export const LoginView = observer(function LoginView({ login }: { login: Login<unknown> }) {
+  const colors = useColors();
+  const { host, question } = login;
+  return (
+    <ScrollView
+      keyboardShouldPersistTaps="handled"
+      style={[styles.frame, { backgroundColor: colors.ground }]}
+      contentContainerStyle={styles.content}
+    >
+      {host && (
+        <Text variant="monoSmall" tone="muted" style={styles.centred}>
+          {hostAddress(host)}
+        </Text>
+      )}
+      <ServerMessage text={login.banner} />
+      {question ? (
+        <QuestionView question={question} />
+      ) : (
+        <View style={styles.progress}>
+          <ActivityIndicator size="large" color={colors.accent} />
+          <Text variant="heading" role="status" aria-live="polite">
+            {STEP_TEXTS[login.step]}
+          </Text>
+          <Button kind="quiet" label="Cancel" onPress={() => login.cancel()} />
+        </View>
+      )}
+    </ScrollView>
+  );
+});
+
+const styles = StyleSheet.create({
+  frame: { flex: 1 },
+  content: {
+    alignSelf: 'center',
+    flexGrow: 1,
+    gap: SPACE.l,
+    justifyContent: 'center',
+    maxWidth: 560,
+    padding: SPACE.l,
+    width: '100%',
+  },
+  centred: { textAlign: 'center' },
+  progress: { alignItems: 'center', gap: SPACE.m },
+});

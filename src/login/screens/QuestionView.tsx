@@ -1,0 +1,78 @@
+import FingerprintIcon from 'lucide-react-native/icons/fingerprint-pattern';
+import Hourglass from 'lucide-react-native/icons/hourglass';
+import RectangleEllipsis from 'lucide-react-native/icons/rectangle-ellipsis';
+import type { ReactElement } from 'react';
+import { explainRefusal } from '../../hosts/Outcome';
+import { algorithmOf } from '../../hosts/SshKey';
+import { Button } from '../../ui/Button';
+import { Notice } from '../../ui/Notice';
+import { Text } from '../../ui/Text';
+import type { Question, QuestionOf } from '../Question';
+import { ChangedKeyWarning } from './ChangedKeyWarning';
+import { Fingerprint } from './Fingerprint';
+import { LitPanel } from './LitPanel';
+import { PromptsForm } from './PromptsForm';
+
+export function QuestionView({ question }: { question: Question }): ReactElement {
+  switch (question.kind) {
+    case 'hostKeyUnknown':
+      return <UnknownKey question={question} />;
+    case 'hostKeyChanged':
+      return <ChangedKeyWarning question={question} />;
+    case 'oldAlgorithms':
+      return <OldAlgorithms question={question} />;
+    case 'prompts':
+      return <PromptsForm key={question.id} question={question} />;
+    case 'savePassword':
+      return <SavePassword question={question} />;
+  }
+}
+
+function UnknownKey({ question }: { question: QuestionOf<'hostKeyUnknown'> }): ReactElement {
+  const keyFile = `/etc/ssh/ssh_host_${algorithmOf(question.hostKey.algorithm)}_key.pub`;
+  return (
+    <LitPanel
+      icon={FingerprintIcon}
+      title="Trust this host?"
+      detail="This is your first connection to it. Lanterm will warn you if its key ever changes."
+    >
+      <Fingerprint label="Fingerprint" hostKey={question.hostKey} />
+      <Text variant="caption" tone="muted" selectable>
+        {`To be sure, compare it with what the server prints for\nssh-keygen -lf ${keyFile}`}
+      </Text>
+      <Button kind="primary" label="Trust and connect" onPress={() => question.answer(true)} />
+      <Button kind="quiet" label="Cancel" onPress={() => question.answer(false)} />
+    </LitPanel>
+  );
+}
+
+function OldAlgorithms({ question }: { question: QuestionOf<'oldAlgorithms'> }): ReactElement {
+  return (
+    <LitPanel
+      icon={Hourglass}
+      title="This server has only old algorithms."
+      detail="They are weaker than today's, so Lanterm leaves them off. The server offers:"
+    >
+      <Text variant="monoSmall" selectable>
+        {question.offered.join('\n')}
+      </Text>
+      <Button kind="primary" label="Allow for this host" onPress={() => question.answer(true)} />
+      <Button kind="quiet" label="Cancel" onPress={() => question.answer(false)} />
+    </LitPanel>
+  );
+}
+
+function SavePassword({ question }: { question: QuestionOf<'savePassword'> }): ReactElement {
+  const problem = question.refusal && explainRefusal(question.refusal);
+  return (
+    <LitPanel
+      icon={RectangleEllipsis}
+      title="Update the saved password?"
+      detail="You are logged in, with another password than the one saved for this host."
+    >
+      {problem && <Notice kind="error" title={problem.message} detail={problem.detail} />}
+      <Button kind="primary" label="Update password" onPress={() => question.answer(true)} />
+      <Button kind="quiet" label="Not now" onPress={() => question.answer(false)} />
+    </LitPanel>
+  );
+}
