@@ -39,7 +39,7 @@ fn srv(label: &str) -> Record {
 }
 
 fn txt(label: &str, entries: &[&str]) -> Record {
-    let data = TXT::from_bytes(entries.iter().map(|entry| entry.as_bytes()).collect());
+    let data = TXT::try_new(entries.iter().map(|entry| entry.as_bytes())).unwrap();
     Record::from_rdata(instance(label), 120, RData::TXT(data))
 }
 

@@ -3,6 +3,7 @@ use std::io;
 use std::net::{IpAddr, Ipv4Addr, SocketAddr};
 use std::time::Duration;
 
+use futures_util::FutureExt;
 use hickory_proto::rr::Record;
 use socket2::{Protocol, Socket, Type};
 use tokio::net::UdpSocket;
@@ -15,6 +16,9 @@ use crate::net::sockets::Sockets;
 const GROUP_IP: Ipv4Addr = Ipv4Addr::new(224, 0, 0, 251);
 const GROUP: SocketAddr = SocketAddr::new(IpAddr::V4(GROUP_IP), 5353);
 const MAX_PACKET_LENGTH: usize = 9000;
+const MAX_PACKETS_AT_ONCE: usize = 100;
+/// Every device answers the first question at the same moment.
+const RECEIVE_BUFFER_BYTES: usize = 1024 * 1024;
 const FIRST_REPEAT: Duration = Duration::from_secs(1);
 
 /// Asks the local network, and hears its answers.
@@ -67,8 +71,19 @@ impl Link {
         Ok(())
     }
 
-    /// Waits for a packet and gives its answers, or gives none when it is time to ask again.
+    /// Waits for answers and gives all that are ready, or gives none when it is time to ask again.
     pub async fn hear(&mut self) -> Result<Vec<Record>> {
+        let mut records = self.hear_one_packet().await?;
+        for _ in 1..MAX_PACKETS_AT_ONCE {
+            let Some(more) = self.hear_one_packet().now_or_never() else {
+                break;
+            };
+            records.extend(more?);
+        }
+        Ok(records)
+    }
+
+    async fn hear_one_packet(&mut self) -> Result<Vec<Record>> {
         tokio::select! {
             records = receive(&self.direct) => records,
             Some(records) = async { Some(receive(self.standard.as_ref()?).await) } => records,
@@ -110,5 +125,6 @@ fn open_sender(sockets: &Sockets, address: Ipv4Addr) -> io::Result<Socket> {
     let socket = sockets.open(GROUP, Type::DGRAM, Protocol::UDP)?;
     socket.set_multicast_if_v4(&address)?;
     socket.set_multicast_ttl_v4(255)?;
+    socket.set_recv_buffer_size(RECEIVE_BUFFER_BYTES)?;
     Ok(socket)
 }

@@ -9,21 +9,23 @@ use tokio_rustls::client::TlsStream;
 use tokio_rustls::rustls::client::danger::{
     HandshakeSignatureValid, ServerCertVerified, ServerCertVerifier,
 };
-use tokio_rustls::rustls::crypto::ring;
+use tokio_rustls::rustls::crypto::{CryptoProvider, ring};
 use tokio_rustls::rustls::pki_types::{CertificateDer, ServerName, UnixTime};
 use tokio_rustls::rustls::{self, ClientConfig, DigitallySignedStruct, SignatureScheme};
 
 use super::certificate;
-use crate::error::{Error, ErrorKind};
+use crate::error::{Error, ErrorKind, Result};
 use crate::messages::Certificate;
 
 pub async fn handshake(
     stream: TcpStream,
     name: Option<&str>,
     ip: IpAddr,
-) -> Result<(TlsStream<TcpStream>, Option<Certificate>), Error> {
+) -> Result<(TlsStream<TcpStream>, Option<Certificate>)> {
     let name = name.and_then(|name| ServerName::try_from(name.to_owned()).ok());
-    let config = ClientConfig::builder()
+    let config = ClientConfig::builder_with_provider(Arc::new(provider()))
+        .with_safe_default_protocol_versions()
+        .expect("ring supports TLS 1.2 and 1.3")
         .dangerous()
         .with_custom_certificate_verifier(Arc::new(AcceptAnyServer))
         .with_no_client_auth();
@@ -35,6 +37,14 @@ pub async fn handshake(
     let chain = stream.get_ref().1.peer_certificates().unwrap_or_default();
     let certificate = chain.first().and_then(|der| certificate::describe(der));
     Ok((stream, certificate))
+}
+
+#[expect(
+    deprecated,
+    reason = "ring has no post-quantum algorithms, and a banner needs none"
+)]
+fn provider() -> CryptoProvider {
+    ring::default_provider()
 }
 
 /// Devices have expired, self-signed and 1024-bit certificates, and those are to be shown too.
@@ -72,7 +82,7 @@ impl ServerCertVerifier for AcceptAnyServer {
     }
 
     fn supported_verify_schemes(&self) -> Vec<SignatureScheme> {
-        let mut schemes = ring::default_provider()
+        let mut schemes = provider()
             .signature_verification_algorithms
             .supported_schemes();
         schemes.extend([

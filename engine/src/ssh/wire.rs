@@ -13,7 +13,7 @@ use tokio::net::TcpStream;
 use tokio::sync::Notify;
 use tokio::sync::futures::Notified;
 
-/// More than russh lets a server say before its version.
+/// Enough for whatever a server says before its version, and for most whole logins.
 const GREETING_BYTES: usize = 8 * 1024;
 
 /// The end that russh reads and writes.
@@ -83,6 +83,12 @@ impl AsyncRead for Wire {
         let start = buffer.filled().len();
         ready!(Pin::new(&mut self.stream).poll_read(context, buffer))?;
         self.heard.note(&buffer.filled()[start..]);
+        // Until its shell opens, OpenSSH holds each packet back until the last is acknowledged.
+        // A delayed acknowledgement would add 40 ms to the login.
+        #[cfg(any(target_os = "android", target_os = "linux"))]
+        if self.heard.greeting.lock().len() < GREETING_BYTES {
+            SockRef::from(&self.stream).set_tcp_quickack(true).ok();
+        }
         Poll::Ready(Ok(()))
     }
 }
