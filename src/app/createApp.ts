@@ -25,8 +25,8 @@ export interface App {
   terminal: Terminal;
   /** Reads what was stored. No screen shows before it has finished. */
   load(): Promise<void>;
-  /** Forgets everything but the purchase. */
-  clearAllData(): Promise<void>;
+  /** Forgets everything but the purchase, and answers whether all of it is gone. */
+  clearAllData(): Promise<boolean>;
   /** Ends every timer, subscription and connection. */
   dispose(): void;
 }
@@ -71,7 +71,9 @@ export function createApp(platform: Platform): App {
       if (settings.onboarded) void network.checkPermission();
     },
     async clearAllData() {
+      records.problems.dismiss();
       for (const part of lastFirst) await part.clear?.();
+      return records.problems.messages.length === 0;
     },
     dispose() {
       for (const part of lastFirst) part.dispose?.();

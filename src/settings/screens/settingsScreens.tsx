@@ -1,18 +1,16 @@
 import type { NetworkStore } from '../../net/NetworkStore';
 import type { ScreenTable } from '../../ui/ScreenTable';
-import type { SettingsStore } from '../SettingsStore';
 import { OnboardingScreen } from './OnboardingScreen';
+import { SettingsScreen, type SettingsProps } from './SettingsScreen';
 
-interface Stores {
-  network: NetworkStore;
-  settings: SettingsStore;
-}
-
-export function settingsScreens({ network, settings }: Stores): ScreenTable<'Onboarding'> {
+export function settingsScreens(
+  app: SettingsProps & { network: NetworkStore },
+): ScreenTable<'Onboarding' | 'Settings'> {
   return {
     Onboarding: {
       title: 'Welcome',
-      render: () => <OnboardingScreen network={network} settings={settings} />,
+      render: () => <OnboardingScreen network={app.network} settings={app.settings} />,
     },
+    Settings: { title: 'Settings', render: () => <SettingsScreen {...app} /> },
   };
 }

@@ -1,0 +1,46 @@
+import { observer } from 'mobx-react-lite';
+import type { Hosts } from '../../hosts/createHosts';
+import { SecuritySection } from '../../hosts/screens/SecuritySection';
+import { Card } from '../../ui/Card';
+import { Chips } from '../../ui/Chips';
+import { Screen } from '../../ui/Screen';
+import { Section } from '../../ui/Section';
+import type { SettingsStore } from '../SettingsStore';
+import { ClearDataSection } from './ClearDataSection';
+
+const INTERVALS = [
+  { value: 30, label: '30 s' },
+  { value: 60, label: '1 min' },
+  { value: 120, label: '2 min' },
+  { value: 300, label: '5 min' },
+  { value: 600, label: '10 min' },
+];
+
+export interface SettingsProps {
+  hosts: Hosts;
+  settings: SettingsStore;
+  clearAllData(): Promise<boolean>;
+}
+
+export const SettingsScreen = observer(function SettingsScreen(props: SettingsProps) {
+  const { hosts, settings, clearAllData } = props;
+  return (
+    <Screen>
+      <Section
+        title="Monitoring interval"
+        footer="While monitoring is on and Lanterm is open, known devices are checked this often."
+      >
+        <Card>
+          <Chips
+            label="Monitoring interval"
+            choices={INTERVALS}
+            value={settings.monitorIntervalSec}
+            onChange={monitorIntervalSec => settings.update({ monitorIntervalSec })}
+          />
+        </Card>
+      </Section>
+      <SecuritySection hosts={hosts} />
+      <ClearDataSection clearAllData={clearAllData} />
+    </Screen>
+  );
+});
