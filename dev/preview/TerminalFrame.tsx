@@ -12,7 +12,10 @@ export function TerminalFrame({ ref, html, onMessage }: TerminalViewProps): Reac
 
   useImperativeHandle(
     ref,
-    () => ({ post: message => frame.current?.contentWindow?.postMessage(message, '*') }),
+    () => ({
+      post: message => frame.current?.contentWindow?.postMessage(message, '*'),
+      focus: () => frame.current?.focus(),
+    }),
     [],
   );
 
