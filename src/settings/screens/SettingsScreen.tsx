@@ -1,6 +1,8 @@
 import { observer } from 'mobx-react-lite';
 import type { Hosts } from '../../hosts/createHosts';
 import { SecuritySection } from '../../hosts/screens/SecuritySection';
+import type { Pro } from '../../pro/createPro';
+import { ProSection } from '../../pro/screens/ProSection';
 import { Card } from '../../ui/Card';
 import { Chips } from '../../ui/Chips';
 import { Screen } from '../../ui/Screen';
@@ -17,15 +19,17 @@ const INTERVALS = [
 ];
 
 export interface SettingsProps {
+  pro: Pro;
   hosts: Hosts;
   settings: SettingsStore;
   clearAllData(): Promise<boolean>;
 }
 
 export const SettingsScreen = observer(function SettingsScreen(props: SettingsProps) {
-  const { hosts, settings, clearAllData } = props;
+  const { pro, hosts, settings, clearAllData } = props;
   return (
     <Screen>
+      <ProSection pro={pro} />
       <Section
         title="Monitoring interval"
         footer="While monitoring is on and Lanterm is open, known devices are checked this often."
