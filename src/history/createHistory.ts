@@ -1,9 +1,10 @@
-import type { Platform } from '../platform/Platform';
+import type { ExportDependencies } from '../devices/exportCsv';
+import type { Records } from '../storage/Records';
+import { HistoryStore } from './HistoryStore';
+import { ScanArchive } from './ScanArchive';
 
-export interface History {
-  dispose(): void;
-}
+export type History = HistoryStore;
 
-export function createHistory(deps: Pick<Platform, 'appState'>): History {
-  return { dispose: deps.appState.onChange(() => undefined) };
+export function createHistory(deps: ExportDependencies & { records: Records }): History {
+  return new HistoryStore(deps, new ScanArchive(deps.records));
 }

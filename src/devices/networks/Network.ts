@@ -1,0 +1,37 @@
+import { sha256 } from '@noble/hashes/sha2.js';
+import { bytesToHex, utf8ToBytes } from '@noble/hashes/utils.js';
+import { z } from 'zod';
+import { linkName, type Link } from '../../net/link';
+import { subnetOf } from '../../net/subnet';
+
+const ID_LENGTH = 16;
+
+export const networkSchema = z.object({
+  id: z.string(),
+  subnet: z.string(),
+  /** Empty where there is none, as on the phone's own hotspot. */
+  gateway: z.string(),
+  /** The latest SSID, or else the kind of link, such as "Ethernet". */
+  name: z.string(),
+  /** A router often has one for each band. */
+  ssids: z.array(z.string()),
+  lastScanAt: z.string().optional(),
+  /** What nearly every address answered in the last completed scan. */
+  middleboxAnswers: z.array(z.string()),
+});
+
+export type Network = Readonly<z.infer<typeof networkSchema>>;
+
+/** The network that a link leads to, before anything is known of it. */
+export function networkOf(link: Link): Network {
+  const subnet = subnetOf(link.ipv4.address, link.ipv4.prefixLength).cidr;
+  const gateway = link.gateway ?? '';
+  const id = bytesToHex(sha256(utf8ToBytes(`${subnet} ${gateway}`))).slice(0, ID_LENGTH);
+  return { id, subnet, gateway, name: linkName(link), ssids: [], middleboxAnswers: [] };
+}
+
+/** The network with the name that this link gives it. A hidden SSID erases no known one. */
+export function namedAfter(network: Network, link: Link): Network {
+  if (!link.ssid) return network.ssids.length > 0 ? network : { ...network, name: linkName(link) };
+  return { ...network, name: link.ssid, ssids: [...new Set([...network.ssids, link.ssid])] };
+}

@@ -1,0 +1,103 @@
+import { action, computed, makeObservable, observableRef, reaction } from 'mobx';
+import type { Cancel } from '../../platform/Cancel';
+import type { Clock } from '../../platform/Clock';
+import type { Device } from '../Device';
+import { summaryOf } from '../DeviceSummary';
+import type { Inventory } from '../Inventory';
+import { ScanMerger, type Merge } from '../merge/ScanMerger';
+import type { KnownNetworks } from '../networks/KnownNetworks';
+import { namedAfter, type Network } from '../networks/Network';
+import type { Scan, ScanEnd } from './Scan';
+import type { ScanHistory, ScanRecorder, ScanReport } from './ScanHistory';
+import { Throttle } from './Throttle';
+
+const CHECKPOINT_DELAY_MS = 500;
+
+export interface DraftDependencies {
+  clock: Clock;
+  history: ScanHistory;
+  inventory: Inventory;
+  networks: KnownNetworks;
+}
+
+/** What a scan would make of a network's list. The known devices change only at `commit`. */
+export class ScanDraft {
+  network: Network;
+  private readonly recorder: ScanRecorder;
+
+  constructor(
+    private readonly deps: DraftDependencies,
+    readonly scan: Scan,
+  ) {
+    this.network = deps.networks.presumedFor(scan.link);
+    this.recorder = deps.history.newRecorder();
+    makeObservable<ScanDraft, 'merger'>(this, {
+      network: observableRef,
+      merger: computed,
+      merge: computed,
+      moveTo: action,
+      commit: action,
+    });
+  }
+
+  get merge(): Merge {
+    return this.mergeWith(this.merger);
+  }
+
+  moveTo(network: Network): void {
+    this.network = network;
+  }
+
+  /** Keeps the history up to date, so that the record has what was found if the app dies. */
+  startCheckpoints(): Cancel {
+    const checkpoint = (): void => void this.record({ status: 'running' });
+    const throttle = new Throttle(this.deps.clock, CHECKPOINT_DELAY_MS, checkpoint);
+    const stopWatching = reaction(
+      () => this.merge,
+      () => throttle.request(),
+    );
+    checkpoint();
+    return () => {
+      stopWatching();
+      throttle.cancel();
+    };
+  }
+
+  /** Writes the scan's record, and leaves the known devices as they are. */
+  record(
+    { status, problem }: Pick<ScanReport, 'status' | 'problem'>,
+    found: Device[] = this.merge.found,
+  ): Promise<void> {
+    const { link, range, startedAt, finishedAt } = this.scan;
+    const network = namedAfter(this.network, link);
+    const devices = found.map(summaryOf);
+    return this.recorder({ network, range, startedAt, finishedAt, status, problem, devices });
+  }
+
+  async commit(end: ScanEnd): Promise<void> {
+    const { inventory, networks } = this.deps;
+    const { link, startedAt } = this.scan;
+    const completed = end.status === 'completed';
+    const { devices, found, duplicates } = this.mergeWith(this.newMerger({ completed }));
+    const { middleboxAnswers } = completed ? end : this.network;
+    await Promise.all([
+      networks.save({ ...namedAfter(this.network, link), lastScanAt: startedAt, middleboxAnswers }),
+      inventory.remove(duplicates.map(({ id }) => id)),
+      inventory.save(devices),
+    ]);
+    await this.record(end, found);
+  }
+
+  private get merger(): ScanMerger {
+    return this.newMerger({ completed: false });
+  }
+
+  private newMerger({ completed }: { completed: boolean }): ScanMerger {
+    const { range, startedAt } = this.scan;
+    return new ScanMerger({ network: this.network, range, startedAt, completed });
+  }
+
+  private mergeWith(merger: ScanMerger): Merge {
+    return merger.merge(this.deps.inventory.on(this.network.id), this.scan.sightings);
+  }
+}

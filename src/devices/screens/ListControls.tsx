@@ -1,0 +1,44 @@
+import Search from 'lucide-react-native/icons/search';
+import X from 'lucide-react-native/icons/x';
+import { observer } from 'mobx-react-lite';
+import { Chips, type Choice } from '../../ui/Chips';
+import { Field } from '../../ui/Field';
+import { IconButton } from '../../ui/IconButton';
+import type { Devices } from '../createDevices';
+import type { Filter } from '../list/filters';
+import { MonitoringControls } from './MonitoringControls';
+
+const FILTERS: Choice<Filter>[] = [
+  { value: 'all', label: 'All' },
+  { value: 'ssh', label: 'SSH' },
+  { value: 'mediaAndSmartHome', label: 'Media & Smart Home' },
+  { value: 'new', label: 'New' },
+  { value: 'online', label: 'Online' },
+];
+
+export const ListControls = observer(function ListControls({ devices }: { devices: Devices }) {
+  const { list, monitor } = devices;
+  const clear = <IconButton label="Clear search" icon={X} onPress={() => list.setQuery('')} />;
+  return (
+    <>
+      <MonitoringControls monitor={monitor} />
+      <Field
+        label="Search by IP or name"
+        placeholder="Search by IP or name"
+        icon={Search}
+        keyboardType="default"
+        returnKeyType="search"
+        value={list.query}
+        onChangeText={query => list.setQuery(query)}
+        trailing={list.query !== '' && clear}
+      />
+      <Chips
+        scrolls
+        label="Show"
+        choices={FILTERS}
+        value={list.filter}
+        onChange={filter => list.setFilter(filter)}
+      />
+    </>
+  );
+});

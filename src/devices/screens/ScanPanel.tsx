@@ -1,0 +1,89 @@
+import Radar from 'lucide-react-native/icons/radar';
+import Square from 'lucide-react-native/icons/square';
+import { observer } from 'mobx-react-lite';
+import { useMemo } from 'react';
+import { StyleSheet, View } from 'react-native';
+import type { NetworkStore } from '../../net/NetworkStore';
+import { scanRange } from '../../scan/discovery/scanRange';
+import { timeAgo } from '../../time/timeText';
+import { Button } from '../../ui/Button';
+import { GlowPanel } from '../../ui/GlowPanel';
+import { ProgressBar } from '../../ui/ProgressBar';
+import { useScreen } from '../../ui/ScreenContext';
+import { Text } from '../../ui/Text';
+import { SPACE } from '../../ui/theme';
+import type { Devices } from '../createDevices';
+import type { Scan } from '../scanning/Scan';
+import { AddressMap } from './AddressMap';
+import { NetworkTitle } from './NetworkTitle';
+
+interface Props {
+  devices: Devices;
+  network: NetworkStore;
+}
+
+export const ScanPanel = observer(function ScanPanel({ devices, network }: Props) {
+  const { list, scanner } = devices;
+  const { link } = network;
+  const running = scanner.state.kind === 'running' ? scanner.state.draft.scan : undefined;
+  const linkRange = useMemo(() => link && scanRange(link).subnet.cidr, [link]);
+  const range = linkRange ?? list.network?.subnet;
+  const online = list.all.filter(device => device.online);
+  const isBlocked = network.permission === 'denied' || scanner.state.kind === 'asking';
+
+  return (
+    <GlowPanel>
+      <NetworkTitle shown={list.network} network={network} />
+      {range && <AddressMap range={range} litAddresses={online.map(({ ip }) => ip)} />}
+      <View style={styles.foot}>
+        <View style={styles.texts}>
+          <Text variant="title">{list.isEmpty ? 'Who is here?' : `${online.length} online`}</Text>
+          {running ? <ProbedCount scan={running} /> : <LastScan at={list.network?.lastScanAt} />}
+        </View>
+        {running ? (
+          <Button label="Stop" icon={Square} onPress={() => scanner.stop()} style={styles.button} />
+        ) : (
+          <Button
+            kind={isBlocked ? 'secondary' : 'primary'}
+            label="Scan"
+            icon={Radar}
+            disabled={scanner.state.kind === 'asking'}
+            onPress={() => scanner.start()}
+            style={styles.button}
+          />
+        )}
+      </View>
+      {running && <Progress scan={running} />}
+    </GlowPanel>
+  );
+});
+
+const LastScan = observer(function LastScan({ at }: { at: string | undefined }) {
+  const { now } = useScreen();
+  return (
+    <Text variant="caption" tone="muted">
+      {at ? `Last scan ${timeAgo(at, now.ms)}` : 'A scan takes a few seconds'}
+    </Text>
+  );
+});
+
+const ProbedCount = observer(function ProbedCount({ scan }: { scan: Scan }) {
+  const { probed, total } = scan.progress;
+  return (
+    <Text variant="caption" tone="muted">
+      {probed} of {total} hosts probed
+    </Text>
+  );
+});
+
+const Progress = observer(function Progress({ scan }: { scan: Scan }) {
+  const { probed, total } = scan.progress;
+  return <ProgressBar label="Hosts probed" done={probed} total={total} />;
+});
+
+const styles = StyleSheet.create({
+  foot: { alignItems: 'center', flexDirection: 'row', flexWrap: 'wrap', gap: SPACE.s },
+  // Beside the texts the button keeps its size. On a line of its own it fills the line.
+  texts: { flexGrow: 100, maxWidth: '100%' },
+  button: { flexGrow: 1 },
+});

@@ -1,0 +1,40 @@
+import type { LucideIcon } from 'lucide-react-native';
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { Icon } from '../../ui/Icon';
+import { Tappable } from '../../ui/Tappable';
+import { Text } from '../../ui/Text';
+import { RADIUS, SPACE, useColors } from '../../ui/theme';
+
+interface Props {
+  label: string;
+  icon: LucideIcon;
+  onPress(): void;
+}
+
+/** A button with its icon above its label. */
+export function Tile({ label, icon, onPress }: Props): ReactElement {
+  const colors = useColors();
+  return (
+    <Tappable
+      label={label}
+      onPress={() => onPress()}
+      style={[styles.tile, { backgroundColor: colors.surface }]}
+    >
+      <Icon icon={icon} tone="accent" />
+      <Text variant="captionStrong">{label}</Text>
+    </Tappable>
+  );
+}
+
+const styles = StyleSheet.create({
+  tile: {
+    alignItems: 'center',
+    borderRadius: RADIUS.card,
+    gap: 2,
+    justifyContent: 'center',
+    minWidth: 88,
+    paddingHorizontal: SPACE.s,
+    paddingVertical: SPACE.m,
+  },
+});
