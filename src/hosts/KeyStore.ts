@@ -75,8 +75,9 @@ export class KeyStore {
       return (error instanceof EngineError && IMPORT_PROBLEMS[error.kind]) || DAMAGED;
     }
     const twin = this.all.find(key => key.fingerprint === pair.fingerprint);
-    if (twin) return badKey('privateKey', `You already have this key, as “${twin.name}”.`);
-    return this.add(oneLine(name) || this.unusedName('Imported key'), pair);
+    if (!twin) return this.add(oneLine(name) || this.unusedName('Imported key'), pair);
+    // A backup brings a key's record to a new phone without its private half.
+    return this.keep(twin, pair, async () => true);
   }
 
   /** A blank name leaves the key's name as it is. */
@@ -96,7 +97,7 @@ export class KeyStore {
     });
   }
 
-  private async add(name: string, pair: KeyPair): Promise<Outcome<SshKey>> {
+  private add(name: string, pair: KeyPair): Promise<Outcome<SshKey>> {
     const key: SshKey = {
       id: newId(),
       name,
@@ -105,11 +106,16 @@ export class KeyStore {
       fingerprint: pair.fingerprint,
       createdAt: isoDate(this.deps.clock.now()),
     };
-    const outcome = await this.deps.vault.change({
-      reason: `Save ${name}`,
-      add: { id: key.id, secret: pair.privateKey },
-      saveRecord: () => this.deps.keyList.add(key),
-    });
+    return this.keep(key, pair, () => this.deps.keyList.add(key));
+  }
+
+  private async keep(
+    key: SshKey,
+    { privateKey }: KeyPair,
+    saveRecord: () => Promise<boolean>,
+  ): Promise<Outcome<SshKey>> {
+    const add = { id: key.id, secret: privateKey };
+    const outcome = await this.deps.vault.change({ reason: `Save ${key.name}`, add, saveRecord });
     return outcome.kind === 'done' ? { kind: 'done', value: key } : outcome;
   }
 

@@ -9,7 +9,7 @@ const PEM_CIPHER = /Proc-Type: ?4,ENCRYPTED[ >]*DEK-Info: ?([\w-]+,(?:[\dA-F]{16
 const PUTTY_START = 'PuTTY-User-Key-File-';
 const PUBLIC_KEY = /BEGIN (\w+ )?PUBLIC KEY|(ssh|ecdsa)-\S{1,60} AAAA/;
 
-/** Finds the private key in what was pasted, and lays it out as the program that made it did. */
+/** Finds the private key in what was pasted, and lays it out as a clean file. */
 export function parsePastedKey(pasted: string): Parsed<string> {
   if (pasted.length > MAX_LENGTH) return refuse('That is far too long for a key.');
   if (pasted.includes(PUTTY_START)) return accept(puttyFile(pasted));
@@ -24,7 +24,7 @@ function pemFile(label: string, body: string): string {
   const cipher = PEM_CIPHER.exec(body)?.[1];
   const headers = cipher ? ['Proc-Type: 4,ENCRYPTED', `DEK-Info: ${cipher}`, ''] : [];
   const base64 = body.replace(PEM_CIPHER, '').replace(/[^A-Za-z\d+/=]/g, '');
-  const lines = base64.match(label.startsWith('OPENSSH') ? /.{1,70}/g : /.{1,64}/g) ?? [];
+  const lines = base64.match(/.{1,64}/g) ?? [];
   return [`-----BEGIN ${label}-----`, ...headers, ...lines, `-----END ${label}-----`, ''].join(
     '\n',
   );

@@ -97,7 +97,8 @@ export class Dialogue {
   end(): void {
     this.ended = true;
     this.interrupt?.();
-    this.connections.forEach(connection => void connection.close());
+    // Closing fails only when the engine has gone, and the connection with it.
+    this.connections.forEach(connection => connection.close().catch(() => undefined));
     this.connections.clear();
   }
 
