@@ -1,0 +1,97 @@
+import { addBox } from './elements';
+import { addKeyBar } from './keys/addKeyBar';
+import { StickyModifiers } from './keys/StickyModifiers';
+import type { FromPage, PageView, Past, ToPage } from './messages';
+import { OutputQueue } from './OutputQueue';
+import { Pane } from './Pane';
+
+// Bars and keyboards move in steps, and the server should hear only of where they end.
+const SETTLE_MS = 120;
+
+/** One pane for each session, with one of them in front, above the bar of extra keys. */
+export class Page {
+  private readonly panes = new Map<string, Pane>();
+  private readonly modifiers = new StickyModifiers();
+  private readonly hiddenOutput = new OutputQueue();
+  private readonly stage: HTMLElement;
+  private readonly keyBar: HTMLElement;
+  private front: Pane | undefined;
+  private live = false;
+  private keyboardWanted = true;
+  private fitTimer: number | undefined;
+
+  constructor(
+    parent: HTMLElement,
+    private readonly send: (message: FromPage) => void,
+  ) {
+    this.stage = addBox(parent, 'stage');
+    this.keyBar = addKeyBar(parent, this.modifiers, () => (this.live ? this.front : undefined));
+    new ResizeObserver(() => this.fitSoon()).observe(this.stage);
+  }
+
+  receive(message: ToPage): void {
+    switch (message.kind) {
+      case 'open':
+        return this.open(message.id, message.past);
+      case 'output':
+        return this.write(message.id, message.data);
+      case 'paste':
+        return this.panes.get(message.id)?.keyboard.paste(message.text);
+      case 'close':
+        return this.close(message.id);
+      case 'view':
+        return this.show(message.view);
+    }
+  }
+
+  private open(id: string, past: Past): void {
+    const pane = new Pane(this.stage, past, this.modifiers, event => this.send({ ...event, id }));
+    this.panes.set(id, pane);
+  }
+
+  private write(id: string, data: string): void {
+    const pane = this.panes.get(id);
+    if (!pane) return;
+    if (pane === this.front) pane.write(data);
+    else this.hiddenOutput.add(pane, data);
+  }
+
+  private close(id: string): void {
+    const pane = this.panes.get(id);
+    if (!pane) return;
+    if (pane === this.front) this.leaveFront();
+    this.panes.delete(id);
+    this.hiddenOutput.release(pane);
+    pane.dispose();
+  }
+
+  private show(view: PageView): void {
+    const next = view.id === undefined ? undefined : this.panes.get(view.id);
+    const switching = this.front !== undefined && this.front !== next;
+    this.leaveFront();
+    this.front = next;
+    this.live = view.live;
+    this.keyBar.classList.toggle('idle', !view.live);
+    if (next) {
+      next.show(view);
+      this.hiddenOutput.release(next).forEach(data => next.write(data));
+      // Otherwise the terminal may be coming back from hiding, and the app's bars have yet to go.
+      if (switching || !next.fitted) next.fit();
+      else this.fitSoon();
+    }
+    if (view.live && this.keyboardWanted) next?.keyboard.show();
+    else this.panes.forEach(pane => pane.keyboard.hide());
+  }
+
+  private leaveFront(): void {
+    if (this.front && this.live) this.keyboardWanted = this.front.keyboard.isShown;
+    this.modifiers.clear();
+    this.front?.hide();
+    this.front = undefined;
+  }
+
+  private fitSoon(): void {
+    clearTimeout(this.fitTimer);
+    this.fitTimer = window.setTimeout(() => this.front?.fit(), SETTLE_MS);
+  }
+}
