@@ -1,0 +1,136 @@
+import { encode } from 'js-base64';
+import type { SshConnection } from 'lanterm-engine/client/Engine';
+import { action, compareShallow, makeObservable, observable, observableRef } from 'mobx';
+import type { Size } from '../../terminal-page/messages';
+import type { Logins } from '../login/createLogins';
+import type { Login } from '../login/Login';
+import type { Clock } from '../platform/Clock';
+import { newId } from '../storage/newId';
+import { isoDate } from '../time/timeText';
+import { explainEnd, NO_SHELL, type Explanation } from './explainEnd';
+import { Output } from './Output';
+import type { PageChannel } from './PageChannel';
+import { Shell } from './Shell';
+
+export type Ended = { kind: 'disconnected' | 'failed' } & Explanation;
+export type SessionState = { kind: 'connecting'; login: Login } | { kind: 'connected' } | Ended;
+
+export interface SessionDependencies {
+  clock: Clock;
+  logins: Pick<Logins, 'start'>;
+  page: PageChannel;
+  /** The user has given up the first login, so the session has nothing to show. */
+  onAbandoned(session: Session): void;
+}
+
+/** Keeps the last shell's lines, and undoes the modes that a program there left on. */
+const FRESH_START = encode(
+  [
+    '\x18', // Ends a sequence that was cut short.
+    '\x1b[?1049h\x1b[?1049l', // Leaves the full-screen buffer, and does nothing outside it.
+    '\x1b[!p\x1b[?1000l\x1b[?1006l', // Resets modes, and the mouse.
+    '\r\n\x1b[J',
+  ].join(''),
+);
+
+/** One tab of the terminal. It starts to log in at once, and outlives each connection. */
+export class Session {
+  readonly id = newId();
+  readonly startedAt: string;
+  readonly output: Output;
+  state: SessionState;
+  /** The usual size, until the page has measured. */
+  size: Size = { cols: 80, rows: 24 };
+  /** What a program on the server would like to put on the clipboard. */
+  offeredCopy: string | undefined = undefined;
+  private shell: Shell | undefined = undefined;
+  private closed = false;
+
+  constructor(
+    readonly hostId: string,
+    readonly title: string,
+    private readonly deps: SessionDependencies,
+  ) {
+    this.startedAt = isoDate(deps.clock.now());
+    this.output = new Output(this.id, deps.page);
+    this.output.openInPage(this.size);
+    this.state = this.logIn(() => deps.onAbandoned(this));
+    makeObservable<Session, 'become'>(this, {
+      state: observableRef,
+      offeredCopy: observable,
+      become: action,
+      setOfferedCopy: action,
+    });
+  }
+
+  get isLive(): boolean {
+    return this.state.kind === 'connected';
+  }
+
+  get ended(): Ended | undefined {
+    return 'message' in this.state ? this.state : undefined;
+  }
+
+  reconnect(): void {
+    const { ended } = this;
+    if (ended) this.become(this.logIn(() => this.become(ended)));
+  }
+
+  write(data: string): void {
+    if (this.isLive) this.shell?.write(data);
+  }
+
+  resize(size: Size): void {
+    if (compareShallow(size, this.size)) return;
+    this.size = size;
+    if (this.isLive) this.shell?.resize(size);
+  }
+
+  async endIfDead(): Promise<void> {
+    if (this.isLive) await this.shell?.endIfDead();
+  }
+
+  abandonCheck(): void {
+    this.shell?.abandonCheck();
+  }
+
+  setOfferedCopy(text: string | undefined): void {
+    this.offeredCopy = text;
+  }
+
+  close(): void {
+    this.closed = true;
+    if (this.state.kind === 'connecting') this.state.login.cancel();
+    this.shell?.close();
+    this.output.closeInPage();
+  }
+
+  private logIn(onCancelled: () => void): SessionState {
+    const login = this.deps.logins.start(this.hostId);
+    void login.result.then(result => {
+      if (result.kind === 'cancelled') return onCancelled();
+      if (result.kind === 'failed') return this.become(result);
+      if (this.closed) return result.connection.close();
+      return this.runShell(result.connection, login.host?.startCommand);
+    });
+    return { kind: 'connecting', login };
+  }
+
+  private async runShell(connection: SshConnection, command: string | undefined): Promise<void> {
+    if (this.shell) this.output.send(FRESH_START);
+    const shell = new Shell(connection, end =>
+      this.become({ kind: 'disconnected', ...explainEnd(end) }),
+    );
+    this.shell = shell;
+    const { size } = this;
+    const opened = await shell.open({ ...size, command }, this.deps.clock);
+    if (!opened) return this.become({ kind: 'failed', ...NO_SHELL });
+    if (this.size !== size) shell.resize(this.size);
+    this.become({ kind: 'connected' });
+    await shell.pipeTo(this.output);
+  }
+
+  private become(state: SessionState): void {
+    this.state = state;
+  }
+}
