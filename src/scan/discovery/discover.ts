@@ -59,7 +59,7 @@ class Discovery {
     private readonly options: DiscoveryOptions,
   ) {
     const network = { addressCount: addresses.size, gateway: options.link.gateway };
-    this.findings = new Findings(run, options.onFinding);
+    this.findings = new Findings(options.onFinding);
     this.ghosts = new GhostFilter(network, ip => this.onAnswer(ip));
     this.ports = new PortSweep(run, options.extraPorts, {
       onQuickProbe: (ip, port, state) => this.ghosts.record(ip, port, portAnswer(port, state)),

@@ -1,4 +1,4 @@
-const MAX_PORTS_AT_ONCE = 256;
+const MAX_PORTS_AT_ONCE = 384;
 const GROWTH = 1.1;
 
 // One loss is ordinary on Wi-Fi.

@@ -4,6 +4,7 @@ import { mindsIdleConnections } from '../../net/ports/portRoles';
 import { probePort, sendEcho } from '../probes';
 import type { Run } from '../Run';
 import { PROBE_TIMEOUT_MS } from '../sweep';
+import { Bursts } from './Bursts';
 import { Pace } from './Pace';
 import { MAX_TIMEOUT_MS, RoundTrips } from './RoundTrips';
 
@@ -17,6 +18,7 @@ export class ScannedHost {
   readonly pace = new Pace();
   private readonly roundTrips = new RoundTrips();
   private readonly limit = pLimit(this.pace.portsAtOnce);
+  private readonly bursts: Bursts;
   private checkPort: number | undefined;
   private hasEchoed = false;
 
@@ -24,11 +26,13 @@ export class ScannedHost {
     private readonly run: Run,
     private readonly ip: string,
   ) {
+    this.bursts = new Bursts(run);
     run.inBackground(this.keepChecking());
   }
 
   tryPort(port: number, isRetry: boolean): Promise<PortState> {
     return this.limit(async () => {
+      await this.bursts.turn();
       const unmeasuredMs = isRetry ? MAX_TIMEOUT_MS : PROBE_TIMEOUT_MS;
       const state = await this.probe(port, this.roundTrips.timeoutMs ?? unmeasuredMs);
       if (state !== 'filtered' && isRetry) this.isLossy = true;
@@ -57,6 +61,7 @@ export class ScannedHost {
   }
 
   private async checkByPort(port: number, timeoutMs: number): Promise<boolean> {
+    await this.bursts.lastTurn();
     const answered = (await this.probe(port, timeoutMs)) !== 'filtered';
     if (!answered) this.isLossy = true;
     this.pace.noteCheck(answered);
@@ -75,7 +80,9 @@ export class ScannedHost {
 
   private async probe(port: number, timeoutMs: number): Promise<PortState> {
     const { state, rttMs } = await probePort(this.run, this.ip, port, timeoutMs);
-    if (state !== 'filtered') this.roundTrips.add(rttMs);
+    if (state === 'filtered') return state;
+    this.roundTrips.add(rttMs);
+    this.bursts.noteAnswer();
     return state;
   }
 }

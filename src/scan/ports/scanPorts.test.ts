@@ -46,6 +46,7 @@ test.each([
   ['answers only after a second', { ...FIREWALLED, delayMs: 1000, echo: false }],
   ['takes 25 connections a second', { open, drops: rationed(25, 50) }],
   ['is firewalled and takes 200 a second', { ...FIREWALLED, drops: rationed(200, 200) }],
+  ['is firewalled and cuts bursts at ten', { ...FIREWALLED, drops: rationed(10_000, 10) }],
 ])('no open port is missed on a host that %s', async (_, host) => {
   const scan = await fakeLan({ [ip]: host }).scanPorts({ ip, ports });
 
