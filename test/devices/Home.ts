@@ -24,6 +24,13 @@ export class Home {
     return this.clock.finish(this.devices.scanner.start());
   }
 
+  /** Scans after the network has come to hold only these hosts. */
+  scanWith(hosts) {
+    this.hosts.clear();
+    Object.entries(hosts).forEach(([ip, host]) => this.hosts.set(ip, host));
+    return this.scan();
+  }
+
   /** Scans, and does `interfere` when the devices have answered but the scan is not over. */
   async scanWhile(interfere, afterMs = 1000) {
     const scanning = this.devices.scanner.start();

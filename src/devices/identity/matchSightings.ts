@@ -1,6 +1,6 @@
 import { byLastPresence, type Device } from '../Device';
 import { isAnotherDevice } from './isAnotherDevice';
-import type { Marks } from './Marks';
+import { distinctName, type Marks } from './Marks';
 import type { Sighting } from './Sighting';
 import { idsConflict } from './stableIds';
 
@@ -11,7 +11,7 @@ type Clue = (marks: Marks) => string[];
 
 const thisPhone: Clue = ({ isPhone }) => (isPhone ? ['phone'] : []);
 const stableId: Clue = ({ stableIds }) => stableIds;
-const name: Clue = ({ mdnsName }) => (mdnsName ? [mdnsName.toLowerCase()] : []);
+const name: Clue = marks => [distinctName(marks)].filter(each => each !== undefined);
 const address: Clue = ({ ip }) => [ip];
 
 function both(first: Clue, second: Clue): Clue {

@@ -49,11 +49,13 @@ export class DeviceList {
     return scanner.draft?.network ?? networks.current ?? networks.lastScanned;
   }
 
-  /** In numeric address order. */
+  /** In numeric address order. At one address, the device that has it comes before any that had. */
   get all(): Device[] {
     const { inventory, scanner } = this.deps;
     if (!this.network) return [];
-    return sortedByIp(scanner.draft?.merge.devices ?? inventory.on(this.network.id));
+    const devices = scanner.draft?.merge.devices ?? inventory.on(this.network.id);
+    const online = devices.filter(device => device.online);
+    return sortedByIp([...online, ...devices.filter(device => !device.online)]);
   }
 
   get isEmpty(): boolean {
