@@ -1,10 +1,10 @@
 import type { Entitlement, ProductId, PurchaseProvider } from '../../src/platform/PurchaseProvider';
-import { DAY_MS, isWorthKeeping, mayBuy, noEntitlement } from '../../src/pro/entitlementRules';
+import { isWorthKeeping, mayBuy, noEntitlement } from '../../src/pro/entitlementRules';
 import { isoDate } from '../../src/time/timeText';
-import { DEMO_PERIOD_DAYS, DEMO_PRODUCTS } from './demoProducts';
+import { DEMO_PRODUCTS, demoPlan } from './demoProducts';
 
 /** Typed as "demo" seven times. It restores a lifetime purchase. */
-const DEMO_CODE = 'DEM0'.repeat(7);
+export const DEMO_CODE = 'DEM0'.repeat(7);
 
 /**
  * A store in which every purchase succeeds at once and costs nothing, and managing a subscription
@@ -46,8 +46,6 @@ export function createDemoPurchases(): PurchaseProvider {
 }
 
 function bought(product: ProductId): Partial<Entitlement> {
-  if (product === 'lifetime') return { source: product };
-  const source = product === 'yearly' ? 'trial' : product;
-  const expiresAt = isoDate(Date.now() + DEMO_PERIOD_DAYS[source] * DAY_MS);
-  return { source, expiresAt, subscription: 'renewing', trialUsed: true };
+  const plan = demoPlan(product, true, Date.now());
+  return { ...plan, subscription: product === 'lifetime' ? 'none' : 'renewing' };
 }

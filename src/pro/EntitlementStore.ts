@@ -111,7 +111,6 @@ export class EntitlementStore implements ProStatus {
   private onAnswer(entitlement: Entitlement): void {
     this.clock.set(Date.parse(entitlement.lastVerified));
     this.adopt(entitlement);
-    this.save();
   }
 
   private onVisibility(visibility: Visibility): void {
@@ -133,6 +132,7 @@ export class EntitlementStore implements ProStatus {
     this.current = entitlement;
     this.askedAt = this.clock.read().ms;
     this.setCheck('idle');
+    this.save();
   }
 
   private setCheck(check: EntitlementStore['check']): void {

@@ -1,6 +1,6 @@
-import { DEMO_PERIOD_DAYS, DEMO_PRODUCTS } from '../../dev/purchases/demoProducts';
+import { DEMO_PRODUCTS, demoPlan } from '../../dev/purchases/demoProducts';
 import { systemClock } from '../../src/phone/systemClock';
-import { DAY_MS, isWorthKeeping, mayBuy, noEntitlement } from '../../src/pro/entitlementRules';
+import { isWorthKeeping, mayBuy, noEntitlement } from '../../src/pro/entitlementRules';
 import { isoDate } from '../../src/time/timeText';
 import { Listeners } from './Listeners';
 
@@ -14,7 +14,6 @@ export class FakePurchases {
   available = true;
   /** How often the store was contacted. */
   requests = 0;
-  managePageOpened = false;
   private code = undefined;
   private atCheckout = undefined;
   private entitlement = noEntitlement(0);
@@ -60,7 +59,6 @@ export class FakePurchases {
 
   async manageSubscription() {
     this.contact();
-    this.managePageOpened = true;
   }
 
   /** Changes what the store knows. The app finds out when it next asks. */
@@ -71,12 +69,9 @@ export class FakePurchases {
 
   /** The user pays on the page that `purchase` opened. */
   pay() {
-    const onTrial = this.atCheckout === 'yearly' && !this.entitlement.trialUsed;
-    const source = onTrial ? 'trial' : this.atCheckout;
-    this.record({ source, payment: 'settled', expiresAt: undefined, subscription: 'none' });
-    if (source === 'lifetime') return;
-    const expiresAt = isoDate(this.now() + DEMO_PERIOD_DAYS[source] * DAY_MS);
-    this.record({ expiresAt, subscription: 'renewing', trialUsed: true });
+    const plan = demoPlan(this.atCheckout, !this.entitlement.trialUsed, this.now());
+    this.record({ ...plan, payment: 'settled', subscription: 'none' });
+    if (plan.source !== 'lifetime') this.record({ subscription: 'renewing', trialUsed: true });
   }
 
   /** The store announces that the user has Pro for life. */
