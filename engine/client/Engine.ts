@@ -54,6 +54,7 @@ export type SshConnectResult =
 /** A connection with at most one shell. It must be closed, also after it has ended by itself. */
 export interface SshConnection {
   authNone(user: string): Promise<AuthResult>;
+  /** Never ends if the server answers by asking for a new password, which russh ignores. */
   authPassword(user: string, password: string): Promise<AuthResult>;
   authKey(user: string, privateKey: string): Promise<AuthResult>;
   /** Starts a keyboard-interactive login. */

@@ -1,6 +1,6 @@
 import { startBrowse } from './mdnsBrowse';
 
-const REQUEST = { id: 1, types: ['_ipp._tcp'], interfaceName: 'wlan0' };
+const REQUEST = { id: 1, types: ['_ipp._tcp'] };
 const PRINTER = { type: '_ipp._tcp', name: 'Printer', addresses: [], txt: {} };
 
 async function browse() {

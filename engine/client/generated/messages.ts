@@ -74,11 +74,7 @@ timeoutMs: Milliseconds, };
  */
 export type DnsRecord = { name: string, type: RecordType, ttl: number, text: string, };
 
-export type BrowseRequest = { id: number, types: Array<string>,
-/**
- * That of the local network.
- */
-interfaceName: string, };
+export type BrowseRequest = { id: number, types: Array<string>, };
 
 export type MdnsService = {
 /**

@@ -12,7 +12,8 @@ pub struct Browses(Table<Mutex<Browse>>);
 
 impl Browses {
     pub async fn start(&self, sockets: &Sockets, request: BrowseRequest) -> Result<()> {
-        let catalogue = Catalogue::new(&request.types, request.interface_name)?;
+        let interface_name = sockets.local_network()?.interface_name.clone();
+        let catalogue = Catalogue::new(&request.types, interface_name)?;
         let mut link = Link::open(sockets)?;
         link.ask(catalogue.open_questions()).await?;
         self.0

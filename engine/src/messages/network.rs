@@ -117,12 +117,9 @@ pub struct DnsRecord {
 
 #[derive(Deserialize)]
 #[cfg_attr(test, derive(ts_rs::TS))]
-#[serde(rename_all = "camelCase")]
 pub struct BrowseRequest {
     pub id: u32,
     pub types: Vec<String>,
-    /// That of the local network.
-    pub interface_name: String,
 }
 
 #[derive(Clone, Debug, PartialEq, Serialize)]

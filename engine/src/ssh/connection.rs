@@ -80,7 +80,8 @@ impl Connection {
         let result = auth::take_step(&mut handle, step, self.allows_sha1).await?;
         match &result {
             AuthResult::Success => self.login_over.cancel(),
-            // russh gives this answer for a lost connection, and hangs up if it is the server's.
+            // russh reports a lost connection as a failure with no methods left. It is a real
+            // failure only if the connection ended because the server refused every method.
             AuthResult::Failure {
                 remaining_methods, ..
             } if remaining_methods.is_empty() && handle.is_closed() => {
