@@ -1,5 +1,12 @@
-import { useImperativeHandle, useMemo, useRef, type ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import {
+  useEffect,
+  useEffectEvent,
+  useImperativeHandle,
+  useMemo,
+  useRef,
+  type ReactElement,
+} from 'react';
+import { AccessibilityInfo, StyleSheet } from 'react-native';
 import { WebView } from 'react-native-webview';
 import type { TerminalViewProps } from '../platform/TerminalView';
 import { DARK } from '../ui/theme';
@@ -8,7 +15,8 @@ import { DARK } from '../ui/theme';
 const EVERY_ORIGIN = ['*'];
 const INLINE_PAGE_URL = 'about:blank';
 
-export function TerminalWebView({ ref, html, onMessage, onGone }: TerminalViewProps): ReactElement {
+export function TerminalWebView(props: TerminalViewProps): ReactElement {
+  const { ref, html, onMessage, onGone, onScreenReader } = props;
   const webView = useRef<WebView>(null);
   const source = useMemo(() => ({ html }), [html]);
   useImperativeHandle(
@@ -19,6 +27,8 @@ export function TerminalWebView({ ref, html, onMessage, onGone }: TerminalViewPr
     }),
     [],
   );
+  useScreenReader(onScreenReader);
+
   return (
     <WebView
       ref={webView}
@@ -43,6 +53,17 @@ export function TerminalWebView({ ref, html, onMessage, onGone }: TerminalViewPr
       keyboardDisplayRequiresUserAction={false}
     />
   );
+}
+
+function useScreenReader(onChange: (on: boolean) => void): void {
+  const report = useEffectEvent(onChange);
+  useEffect(() => {
+    void AccessibilityInfo.isScreenReaderEnabled().then(on => report(on));
+    const subscription = AccessibilityInfo.addEventListener('screenReaderChanged', on =>
+      report(on),
+    );
+    return () => subscription.remove();
+  }, []);
 }
 
 const styles = StyleSheet.create({

@@ -12,6 +12,8 @@ export interface TerminalViewProps {
   onMessage(message: string): void;
   /** The system has ended the page's process. The view stays blank until it is mounted anew. */
   onGone(): void;
+  /** A page cannot tell by itself whether a screen reader is on. */
+  onScreenReader(on: boolean): void;
 }
 
 /** Shows the terminal page and carries strings to and from it. */

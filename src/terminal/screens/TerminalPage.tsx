@@ -1,5 +1,4 @@
 import { useEffect, useRef, type ReactElement } from 'react';
-import { AccessibilityInfo } from 'react-native';
 import builtPage from '../../../terminal-page/build/page.json';
 import type { TerminalView, TerminalViewHandle } from '../../platform/TerminalView';
 import type { Terminal } from '../createTerminal';
@@ -15,19 +14,13 @@ export function TerminalPage({ terminal: { page, bridge }, TerminalView }: Props
 
   useEffect(() => (view.current ? page.attach(view.current) : undefined), [page]);
 
-  useEffect(() => {
-    const report = (on: boolean): void => bridge.setScreenReader(on);
-    void AccessibilityInfo.isScreenReaderEnabled().then(report);
-    const subscription = AccessibilityInfo.addEventListener('screenReaderChanged', report);
-    return () => subscription.remove();
-  }, [bridge]);
-
   return (
     <TerminalView
       ref={view}
       html={builtPage.html}
       onMessage={message => bridge.receive(message)}
       onGone={() => page.markGone()}
+      onScreenReader={on => bridge.setScreenReader(on)}
     />
   );
 }
