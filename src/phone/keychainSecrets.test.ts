@@ -63,6 +63,22 @@ test("a failure carries the system's message", async () => {
   });
 });
 
+test.each([
+  ['E_AUTH_INVALIDATED', 'Key permanently invalidated'],
+  ['E_INTERNAL_ERROR', 'Decryption failed: Authentication tag verification failed.'],
+])('a secret whose key Android has destroyed is missing (%s)', async (code, message) => {
+  keychain.getGenericPassword = () => Promise.reject({ code, message });
+
+  expect(await secrets.read('pi', 'Connect')).toEqual({ kind: 'missing' });
+});
+
+test('a secret that cannot be read just now is not missing', async () => {
+  await secrets.write('pi', 'hunter2', LOCKED);
+  keychain.promptFailure = 'E_AUTH_INTERACTION_NOT_ALLOWED';
+
+  expect(await secrets.read('pi', 'Connect')).toMatchObject({ kind: 'failed' });
+});
+
 test('a phone without a passcode says why it cannot lock a secret', async () => {
   keychain.hasPasscode = false;
 

@@ -2,6 +2,7 @@ import type * as Keychain from 'react-native-keychain';
 import type { SecretFailure, SecretOptions, Secrets } from '../platform/Secrets';
 
 type Library = typeof Keychain;
+type KeychainError = Error & { code?: Keychain.ERROR_CODE };
 
 const ACCOUNT = 'lanterm';
 
@@ -37,7 +38,7 @@ export function keychainSecrets(keychain: Library): Secrets {
         });
         return item ? { kind: 'found', value: JSON.parse(item.password) } : { kind: 'missing' };
       } catch (error) {
-        return failureOf(keychain, error);
+        return hasLostItsKey(keychain, error) ? { kind: 'missing' } : failureOf(keychain, error);
       }
     },
     async write(name, value, options) {
@@ -80,8 +81,20 @@ function withoutMarkerPrefix(service: string): string {
   return service.startsWith(MARKER_PREFIX) ? service.slice(MARKER_PREFIX.length) : service;
 }
 
+/**
+ * Android destroys a locked item's key when the user removes the screen lock. The library may then
+ * make a new key and fail to decrypt with it, for which it has a message but no code.
+ */
+function hasLostItsKey(keychain: Library, error: unknown): boolean {
+  const { code, message } = error as KeychainError;
+  return (
+    code === keychain.ERROR_CODE.AUTH_INVALIDATED ||
+    message.includes('Authentication tag verification failed')
+  );
+}
+
 function failureOf(keychain: Library, error: unknown): SecretFailure {
-  const { code, message } = error as Error & { code?: Keychain.ERROR_CODE };
+  const { code, message } = error as KeychainError;
   if (code === keychain.ERROR_CODE.AUTH_CANCELED) return { kind: 'cancelled' };
   if (code === keychain.ERROR_CODE.PASSCODE_NOT_SET) return { kind: 'noPasscode' };
   return { kind: 'failed', message };
