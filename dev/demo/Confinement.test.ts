@@ -62,7 +62,7 @@ test("a lookup reaches no DNS server but the demo's own", async () => {
 test.each([
   ['icmpPing', ip => ({ ip })],
   ['resolveHost', name => ({ name })],
-  ['mdnsStart', interfaceName => ({ id: 1, types: ['_smb._tcp'], interfaceName })],
+  ['mdnsStart', type => ({ id: 1, types: ['_smb._tcp', type] })],
   ['setLocalNetwork', address => ({ network: { interfaceName: 'demo0', address } })],
   ['an unknown request', ip => ({ ip, port: 80 })],
 ])('%s never reaches the engine', async (op, fieldsFor) => {

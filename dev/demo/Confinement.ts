@@ -3,7 +3,7 @@ import { setTimeout as delay } from 'node:timers/promises';
 import type { ErrorKind, MdnsService, Request } from 'lanterm-engine/client/generated/messages';
 import type { Call } from 'lanterm-engine/client/send';
 import { DEMO_DEVICES } from './demoDevices';
-import { lookUp } from './demoZone';
+import { addressesOf } from './demoZone';
 import { LOOPBACK } from './listenOnLoopback';
 import type { RunningDevice } from './RunningDevice';
 
@@ -109,8 +109,8 @@ export class Confinement {
     const name = request.name.toLowerCase().replace(/\.$/, '');
     const announcer = this.devicesOn().find(device => device.mdnsName === name);
     if (announcer) return success([announcer.ip]);
-    const records = lookUp(name, 'A')?.filter(record => record.type === 'A') ?? [];
-    return records.length > 0 ? success(records.map(({ data }) => data)) : failure('noSuchName');
+    const addresses = addressesOf(name);
+    return addresses.length > 0 ? success(addresses) : failure('noSuchName');
   }
 
   private startBrowse({ id, types }: RequestFor<'mdnsStart'>): string {

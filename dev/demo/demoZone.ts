@@ -52,3 +52,8 @@ export function lookUp(name: string, type: string): Answer[] | undefined {
   if (first.type === 'CNAME') return [first, ...(lookUp(first.data, type) ?? [])];
   return records.filter(record => record.type === type);
 }
+
+export function addressesOf(name: string): string[] {
+  const records = lookUp(name, 'A') ?? [];
+  return records.flatMap(record => (record.type === 'A' ? [record.data] : []));
+}

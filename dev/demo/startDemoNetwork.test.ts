@@ -56,11 +56,18 @@ test.each(['raspberrypi.lan', 'RaspberryPi.local.'])('%s resolves to its device'
 });
 
 test('a browse reports the services of its types', async () => {
-  await demo.engine.setLocalNetwork({ interfaceName: 'demo0', ...demo.interfaces[0].ipv4 });
-
   const service = await new Promise(found => demo.engine.mdnsBrowse(['_ipp._tcp'], found));
 
   expect(service).toMatchObject({ hostname: 'printer.local', addresses: ['192.168.1.10'] });
+});
+
+test('the engine and an SSH host agree on its fingerprint', async () => {
+  const { ip, ssh } = demo.devices.pi;
+  const options = { ip, port: 22, allowOldAlgorithms: false, timeoutMs: PATIENT_MS };
+
+  const { hostKey } = await demo.engine.sshConnect(options);
+
+  expect(hostKey.fingerprint).toBe(ssh.fingerprint());
 });
 
 test('a device that is powered off answers nothing', async () => {
