@@ -1,12 +1,11 @@
-import type { ReactElement } from 'react';
-import { useMemo, useState } from 'react';
-import { View } from 'react-native';
+import { useMemo, useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 import { ipv4ToNumber } from '../../net/ipv4';
 import { useColors } from '../../ui/theme';
 
-const ROWS = 6;
-const PITCH = 9;
+const ROWS = 5;
+const PITCH = 10;
 
 interface Props {
   /** A subnet in CIDR form. */
@@ -31,9 +30,13 @@ export function AddressMap({ range, litAddresses }: Props): ReactElement {
   const lit = dots([...new Set(litLamps)], columns);
 
   return (
-    <View aria-hidden onLayout={event => setWidth(event.nativeEvent.layout.width)}>
+    <View
+      aria-hidden
+      onLayout={event => setWidth(event.nativeEvent.layout.width)}
+      style={styles.map}
+    >
       <Svg width={width} height={(ROWS + 1) * PITCH} strokeLinecap="round">
-        <Path d={unlit} stroke={colors.outline} strokeOpacity={0.45} strokeWidth={2} />
+        <Path d={unlit} stroke={colors.outline} strokeOpacity={0.55} strokeWidth={2.5} />
         <Path d={lit} stroke={colors.flame} strokeOpacity={0.2} strokeWidth={13} />
         <Path d={lit} stroke={colors.flame} strokeWidth={5} />
       </Svg>
@@ -47,3 +50,8 @@ function dots(lamps: number[], columns: number): string {
     `M${(column + 1) * PITCH} ${(row + 1) * PITCH}h.01`;
   return lamps.map(lamp => dotAt(lamp % columns, Math.floor(lamp / columns))).join('');
 }
+
+const styles = StyleSheet.create({
+  // The halos need a margin, and the lamps should line up with the text around them.
+  map: { margin: -PITCH + 2 },
+});

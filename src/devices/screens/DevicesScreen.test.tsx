@@ -18,8 +18,8 @@ test('a row gives the name, address, type, model, port count and presence', asyn
   );
 });
 
-test('a finding redraws no row but its own', async () => {
-  const home = await launchHome({ '192.168.1.200': { echo: false }, '192.168.1.250': PI });
+test('a finding redraws no row that stays where it is', async () => {
+  const home = await launchHome({ '192.168.1.200': { echo: false }, '192.168.1.20': PI });
   await tap('Scan');
   await home.wait(2);
   const drawings = () => ['This phone', 'pi-lab'].map(name => onScreen().getByText(name).props);

@@ -29,6 +29,7 @@ export const ScanPanel = observer(function ScanPanel({ devices, network }: Props
   const linkRange = useMemo(() => link && scanRange(link).subnet.cidr, [link]);
   const range = linkRange ?? list.network?.subnet;
   const online = list.all.filter(device => device.online);
+  const lastScanAt = scanner.draft?.scan.startedAt ?? list.network?.lastScanAt;
   const isBlocked = network.permission === 'denied' || scanner.state.kind === 'asking';
 
   return (
@@ -38,7 +39,7 @@ export const ScanPanel = observer(function ScanPanel({ devices, network }: Props
       <View style={styles.foot}>
         <View style={styles.texts}>
           <Text variant="title">{list.isEmpty ? 'Who is here?' : `${online.length} online`}</Text>
-          {running ? <ProbedCount scan={running} /> : <LastScan at={list.network?.lastScanAt} />}
+          {running ? <ProbedCount scan={running} /> : <LastScan at={lastScanAt} />}
         </View>
         {running ? (
           <Button label="Stop" icon={Square} onPress={() => scanner.stop()} style={styles.button} />
