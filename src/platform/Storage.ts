@@ -2,7 +2,7 @@
 export interface Database {
   getAllKeys(): Promise<string[]>;
   getMany(keys: string[]): Promise<Record<string, string | null>>;
-  /** Writes all of the entries or none of them. */
+  /** Up to 999 entries are written all or none. */
   setMany(entries: Record<string, string>): Promise<void>;
   removeMany(keys: string[]): Promise<void>;
   clear(): Promise<void>;

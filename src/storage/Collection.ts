@@ -64,7 +64,7 @@ export class Collection<T> {
     return this.readMany(await this.ids());
   }
 
-  /** Saves all of the records, given as pairs of id and record, or none of them. */
+  /** Takes pairs of id and record. */
   writeMany(records: [string, T][]): Promise<boolean> {
     const entries = Object.fromEntries(records.map(([id, record]) => [id, encodeRecord(record)]));
     return this.changing(async () => {

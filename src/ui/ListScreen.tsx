@@ -1,4 +1,11 @@
-import { useMemo, useState, type ReactElement, type ReactNode } from 'react';
+import {
+  useMemo,
+  useRef,
+  useState,
+  type ReactElement,
+  type ReactNode,
+  type RefObject,
+} from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { DataProvider, LayoutProvider, RecyclerListView } from 'recyclerlistview';
 import { ScreenFrame } from './ScreenFrame';
@@ -18,7 +25,9 @@ interface Props<Item> {
   onEndReached?(): void;
 }
 
-type Cell<Item> = { kind: 'header'; content: ReactNode } | { kind: 'item'; content: Item };
+type Cell<Item> =
+  | { kind: 'header'; key: string; content: ReactNode }
+  | { kind: 'item'; key: string; content: Item };
 
 /** A screen of many rows, of which only those in sight are mounted. */
 export function ListScreen<Item>(props: Props<Item>): ReactElement {
@@ -27,13 +36,9 @@ export function ListScreen<Item>(props: Props<Item>): ReactElement {
   const [width, setWidth] = useState(window.width);
   const layout = useMemo(() => fullWidthLayout(width), [width]);
 
-  const keys = ['header', ...items.map(keyOf)];
-  const cells = new DataProvider(
-    (before: Cell<Item>, after: Cell<Item>) => before.content !== after.content,
-    index => String(keys[index]),
-  ).cloneWithRows([
-    { kind: 'header', content: header },
-    ...items.map(content => ({ kind: 'item', content })),
+  const cells = useDataProvider<Item>([
+    { kind: 'header', key: 'header', content: header },
+    ...items.map(content => ({ kind: 'item' as const, key: keyOf(content), content })),
   ]);
 
   function renderCell(_type: unknown, cell: Cell<Item>): ReactElement {
@@ -64,6 +69,18 @@ export function ListScreen<Item>(props: Props<Item>): ReactElement {
       </View>
     </ScreenFrame>
   );
+}
+
+/** The list follows rows that move only if each provider is cloned from the one before. */
+function useDataProvider<Item>(cells: Cell<Item>[]): DataProvider {
+  const latest: RefObject<DataProvider> = useRef(
+    new DataProvider(
+      (before: Cell<Item>, after: Cell<Item>) => before.content !== after.content,
+      index => latest.current.getDataForIndex(index)?.key,
+    ),
+  );
+  latest.current = latest.current.cloneWithRows(cells);
+  return latest.current;
 }
 
 function fullWidthLayout(width: number): LayoutProvider {

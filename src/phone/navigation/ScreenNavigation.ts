@@ -12,6 +12,7 @@ const ANDROID_BACK_BUTTON = 'RNN.hardwareBackButton';
 export class ScreenNavigation implements Navigation {
   private mayLeave: (() => Promise<boolean>) | undefined = undefined;
   private opening = false;
+  private fullScreen: boolean | undefined = undefined;
 
   constructor(
     private readonly componentId: string,
@@ -40,6 +41,7 @@ export class ScreenNavigation implements Navigation {
   }
 
   setFullScreen(fullScreen: boolean): void {
+    this.fullScreen = fullScreen;
     const darkMode = Appearance.getColorScheme() === 'dark';
     Native.mergeOptions(this.componentId, fullScreenOptions(fullScreen, darkMode));
   }
@@ -49,11 +51,18 @@ export class ScreenNavigation implements Navigation {
     return () => (this.mayLeave = undefined);
   }
 
-  listenToButtons(): Cancel {
-    const subscription = Native.events().registerNavigationButtonPressedListener(event => {
+  listen(): Cancel {
+    const buttons = Native.events().registerNavigationButtonPressedListener(event => {
       if (event.componentId === this.componentId) void this.onButton(event.buttonId);
     });
-    return () => subscription.remove();
+    // Once it has been set, the status bar's style no longer follows dark mode by itself.
+    const appearance = Appearance.addChangeListener(() => {
+      if (this.fullScreen !== undefined) this.setFullScreen(this.fullScreen);
+    });
+    return () => {
+      buttons.remove();
+      appearance.remove();
+    };
   }
 
   private async onButton(buttonId: string): Promise<void> {

@@ -1,3 +1,4 @@
+import { Platform } from 'react-native';
 import type { Color, Options, OptionsTopBarButton } from 'react-native-navigation';
 import { CLOSE_ICON, SETTINGS_ICON } from '../../ui/bars';
 import { DARK, LIGHT, type Colors } from '../../ui/theme';
@@ -17,6 +18,8 @@ export function defaultOptions(): Options {
   return {
     layout: { backgroundColor: themed('ground'), componentBackgroundColor: themed('ground') },
     statusBar: { backgroundColor: themed('ground') },
+    navigationBar: { backgroundColor: themed('ground') },
+    hardwareBackButton: { bottomTabsOnPress: 'first' },
     topBar: {
       background: { color: themed('ground') },
       title: { color: themed('text'), fontWeight: 'bold' },
@@ -24,7 +27,12 @@ export function defaultOptions(): Options {
       elevation: 0,
       noBorder: true,
     },
-    bottomTabs: { backgroundColor: themed('surface'), titleDisplayMode: 'alwaysShow' },
+    bottomTabs: {
+      backgroundColor: themed('ground'),
+      titleDisplayMode: 'alwaysShow',
+      // On iOS every screen reaches the window's bottom, from which the keyboard is measured.
+      drawBehind: Platform.OS === 'ios',
+    },
     bottomTab: {
       iconColor: themed('muted'),
       textColor: themed('muted'),
@@ -35,11 +43,15 @@ export function defaultOptions(): Options {
 }
 
 export function fullScreenOptions(fullScreen: boolean, darkMode: boolean): Options {
+  const ground = fullScreen ? DARK.ground : themed('ground');
   return {
+    layout: { componentBackgroundColor: ground },
+    // Without the tabs, Android would leave room for its navigation bar twice.
+    navigationBar: { drawBehind: fullScreen, backgroundColor: ground },
     topBar: { visible: !fullScreen, animate: false },
     bottomTabs: { visible: !fullScreen, animate: false },
     statusBar: {
-      backgroundColor: fullScreen ? DARK.ground : themed('ground'),
+      backgroundColor: ground,
       style: fullScreen || darkMode ? 'light' : 'dark',
     },
   };

@@ -32,7 +32,7 @@ function nativeScreen(
 ): NativeScreen {
   const Screen: NativeScreen = ({ componentId, params }): ReactElement => {
     const [navigation] = useState(() => new ScreenNavigation(componentId, name, screens));
-    useEffect(() => navigation.listenToButtons(), [navigation]);
+    useEffect(() => navigation.listen(), [navigation]);
     return <Component navigation={navigation} params={params} />;
   };
   Screen.options = { topBar: { title: { text: title } } };
