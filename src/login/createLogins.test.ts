@@ -2,6 +2,7 @@ import { listenOnLoopback } from '../../dev/demo/listenOnLoopback';
 import { startSshServer } from '../../dev/demo/ssh/startSshServer';
 import { addHost } from '../../test/addHost';
 import { loadApp } from '../../test/loadApp';
+import { hostOf } from '../../test/login/hostOf';
 import { answer, nextQuestion, resultOf } from '../../test/login/questions';
 import { withEngine } from '../../test/login/withEngine';
 
@@ -14,12 +15,7 @@ beforeEach(async () => {
 });
 afterEach(() => server.stop());
 
-function saveHost(fields = {}) {
-  const { port, password } = server;
-  const trustedKey = { algorithm: 'ssh-ed25519', fingerprint: server.fingerprint() };
-  return addHost(app, { label: 'Pi', host: '127.0.0.1', port, password, trustedKey, ...fields });
-}
-
+const saveHost = fields => addHost(app, hostOf(server, fields));
 const start = async fields => app.logins.start(await saveHost(fields));
 
 describe('the biometric prompt', () => {
