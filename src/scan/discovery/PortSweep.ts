@@ -15,6 +15,7 @@ interface Listeners {
 }
 
 type Tries = Map<number, Promise<PortState>>;
+type Turn = { examination?: Promise<void> };
 
 /** Tries the quick ports of every address. Devices that are known to be there go first. */
 export class PortSweep {
@@ -22,6 +23,7 @@ export class PortSweep {
   private readonly waitingDevices: string[] = [];
   private readonly waitingAddresses: string[] = [];
   private readonly quickTries = new Map<string, Tries>();
+  private readonly addressesInTurn = new Map<string, Turn>();
   private readonly devicePorts: number[];
 
   constructor(
@@ -39,8 +41,14 @@ export class PortSweep {
 
   /** Also tries the extra ports, and gives each port that times out one more try. */
   examine(ip: string): void {
-    this.waitingDevices.push(ip);
-    this.addTurn();
+    const turn = this.addressesInTurn.get(ip);
+    if (turn) {
+      turn.examination = this.settlePorts(ip);
+      this.run.waitFor(turn.examination);
+    } else {
+      this.waitingDevices.push(ip);
+      this.addTurn();
+    }
   }
 
   /** Whose turn it is gets decided only when the turn comes. */
@@ -50,12 +58,22 @@ export class PortSweep {
 
   private async takeTurn(): Promise<void> {
     const device = this.waitingDevices.shift();
-    if (device) {
-      await Promise.all(this.devicePorts.map(port => this.settle(device, port)));
-      return;
-    }
+    if (device) return this.settlePorts(device);
     const ip = this.waitingAddresses.shift();
-    if (ip && !this.quickTries.has(ip)) await Promise.all(this.tryQuickPorts(ip).values());
+    if (ip && !this.quickTries.has(ip)) return this.probeAddress(ip);
+  }
+
+  /** An address that proves to be a device keeps its turn until it has been examined. */
+  private async probeAddress(ip: string): Promise<void> {
+    const turn: Turn = {};
+    this.addressesInTurn.set(ip, turn);
+    await Promise.all(this.tryQuickPorts(ip).values());
+    this.addressesInTurn.delete(ip);
+    await turn.examination;
+  }
+
+  private async settlePorts(ip: string): Promise<void> {
+    await Promise.all(this.devicePorts.map(port => this.settle(ip, port)));
   }
 
   private async settle(ip: string, port: number): Promise<void> {

@@ -101,6 +101,12 @@ describe('pace', () => {
     expect(Math.round(tookMs / 400)).toBe(8);
   });
 
+  test('a firewalled device that is found in the last turn adds only one more', async () => {
+    const { tookMs } = await fakeLan({ '192.168.1.254': { ...SILENT, open: [445] } }).discover();
+
+    expect(Math.round(tookMs / 400)).toBe(9);
+  });
+
   test('a device that answers ping is listed before the first turn is over', async () => {
     const { listedAtMs } = await fakeLan({ [HOST]: {} }).discover();
 

@@ -63,11 +63,16 @@ test('no open port is missed on a host that starts to doze in the middle', async
   expect(scan.open).toEqual(open);
 });
 
-test('the time-out follows the round trip', async () => {
-  const near = await fakeLan({ [ip]: FIREWALLED }).scanPorts({ ip, ports });
-  const far = await fakeLan({ [ip]: { ...FIREWALLED, delayMs: 150 } }).scanPorts({ ip, ports });
+test.each([
+  [1, 42],
+  [150, 340],
+])('after round trips of %i ms, a port gets %i ms', async (delayMs, timeoutMs) => {
+  const lan = fakeLan({ [ip]: { ...FIREWALLED, delayMs } });
+  const tcpProbe = jest.spyOn(lan.network, 'tcpProbe');
 
-  expect(near.tookMs * 3).toBeLessThan(far.tookMs);
+  await lan.scanPorts({ ip, ports });
+
+  expect(tcpProbe).toHaveBeenCalledWith(ip, 1000, timeoutMs);
 });
 
 test('an address where nothing answers has only filtered ports', async () => {
