@@ -1,4 +1,5 @@
 import type { HostKey } from 'lanterm-engine/client/Engine';
+import { computed, makeObservable } from 'mobx';
 import type { Clock } from '../platform/Clock';
 import type { ProStatus } from '../pro/ProStatus';
 import { newId } from '../storage/newId';
@@ -17,7 +18,9 @@ interface Dependencies {
 }
 
 export class HostStore {
-  constructor(private readonly deps: Dependencies) {}
+  constructor(private readonly deps: Dependencies) {
+    makeObservable(this, { all: computed });
+  }
 
   /** By label. */
   get all(): Host[] {

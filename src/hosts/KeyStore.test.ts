@@ -1,16 +1,11 @@
-import { utils } from 'ssh2';
 import { addHost } from '../../test/addHost';
 import { loadApp } from '../../test/loadApp';
+import { encryptedKey } from '../../test/login/encryptedKey';
 import { withEngine } from '../../test/login/withEngine';
 import { publicKeyLine } from './SshKey';
 
 const engine = withEngine();
-const pair = utils.generateKeyPairSync('ecdsa', {
-  bits: 256,
-  passphrase: 'open sesame',
-  cipher: 'aes256-ctr',
-  rounds: 1,
-});
+const pair = encryptedKey('open sesame');
 const DRAFT = { name: 'Work', privateKey: pair.private, passphrase: 'open sesame' };
 
 async function load({ pro = true } = {}) {

@@ -19,7 +19,8 @@ export function explainRefusal(refusal: Refusal): Explanation {
     case 'noPasscode':
       return {
         message: 'This phone has no passcode.',
-        detail: "The biometric lock needs one. Set a passcode, or turn off Lanterm's lock.",
+        detail:
+          "The biometric lock needs one. Set a passcode, or turn the lock off in Lanterm's settings.",
       };
     case 'failed':
       return { message: 'The keychain could not be used.', detail: refusal.message };

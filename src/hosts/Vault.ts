@@ -65,7 +65,8 @@ export class Vault {
   async load(): Promise<void> {
     await this.withKeychain(async () => {
       await this.removeItems(this.items.slice(1));
-      return this.rememberLock();
+      await this.rememberLock();
+      return DONE;
     });
   }
 
@@ -103,12 +104,16 @@ export class Vault {
       const read = await this.read(reason);
       if (read.kind !== 'done') return read;
       const written = await this.write(read.value.secrets, reason, locked);
-      return written.kind === 'done' ? this.rememberLock() : written;
+      await this.rememberLock();
+      return written;
     });
   }
 
   async clear(): Promise<void> {
-    const outcome = await this.withKeychain(() => this.removeItems(this.items));
+    const outcome = await this.withKeychain(async () => {
+      await this.removeItems(this.items);
+      return DONE;
+    });
     if (outcome.kind !== 'done') this.deps.records.problems.report(LEFT_BEHIND);
   }
 
@@ -146,7 +151,8 @@ export class Vault {
     const written = await this.deps.secrets.write(item.name, text, { locked, reason });
     if (written.kind !== 'saved') return written;
     this.setItems([item, ...older]);
-    return this.removeItems(older);
+    await this.removeItems(older);
+    return DONE;
   }
 
   private async drop(id: string | undefined, secrets: SecretsById, reason: string): Promise<void> {
@@ -157,7 +163,7 @@ export class Vault {
   }
 
   /** Oldest first, so that an interruption never leaves an old version as the newest. */
-  private async removeItems(items: VaultItem[]): Promise<Outcome> {
+  private async removeItems(items: VaultItem[]): Promise<void> {
     try {
       for (const item of [...items].reverse()) {
         await this.deps.secrets.remove(item.name);
@@ -166,14 +172,12 @@ export class Vault {
     } catch {
       this.deps.records.problems.report(LEFT_BEHIND);
     }
-    return DONE;
   }
 
-  private async rememberLock(): Promise<Outcome> {
+  private async rememberLock(): Promise<void> {
     const { settings } = this.deps;
     const biometricLock = this.locked;
     if (settings.biometricLock !== biometricLock) await settings.update({ biometricLock });
-    return DONE;
   }
 
   private setItems(items: VaultItem[]): void {

@@ -36,7 +36,7 @@ export class Authentication {
   /** Each saved secret is sent once at most, and leaves this when it is. */
   private readonly unsent: Omit<Credentials, 'username'>;
   private readonly username: string;
-  /** The method whose verdict is awaited. A round of prompts counts once one is answered. */
+  /** The method whose verdict is awaited. */
   private attempt: AuthMethod | 'interactiveUnanswered' | undefined = undefined;
   private interactiveWorks = true;
   private refusal: string | undefined = undefined;

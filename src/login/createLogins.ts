@@ -45,7 +45,11 @@ export function createLogins({ clock, engine, hosts, network }: Dependencies): L
     try {
       return await task({ clock, engine, hosts, host, dialogue });
     } catch (error) {
-      return resultOfError(error, host, network.permission === 'denied');
+      return resultOfError(
+        error,
+        hosts.saved.find(host.id) ?? host,
+        network.permission === 'denied',
+      );
     } finally {
       underWay.delete(dialogue);
       dialogue.end();

@@ -41,7 +41,8 @@ export function resultOfError(error: unknown, host: Host, accessDenied: boolean)
   return failure('Lanterm could not log in.', 'Try again, or restart the app.');
 }
 
-function explain(error: EngineError, { host, port }: Host, accessDenied: boolean): LoginFailure {
+function explain(error: EngineError, saved: Host, accessDenied: boolean): LoginFailure {
+  const { host, port } = saved;
   switch (error.kind) {
     case 'timedOut':
     case 'hostUnreachable':
@@ -58,8 +59,11 @@ function explain(error: EngineError, { host, port }: Host, accessDenied: boolean
       return failure('Host not found.', `No address is known for ${host}. Check the name.`);
     case 'notSsh':
       return failure('Not an SSH server.', `Something else answers on port ${port} of ${host}.`);
-    case 'noCommonAlgorithm':
-      return failure('No encryption in common.', `The server offers ${error.offered.join(', ')}.`);
+    case 'noCommonAlgorithm': {
+      const hint = saved.allowOldAlgorithms ? '' : 'Old algorithms are off for this host.';
+      const offers = `The server offers ${error.offered.join(', ')}.`;
+      return failure('No encryption in common.', `${hint} ${offers}`);
+    }
     case 'disconnected':
       return /authentication/i.test(error.message)
         ? failure(AUTHENTICATION_FAILED, error.message)

@@ -26,14 +26,12 @@ export const KeyDetailScreen = observer(function KeyDetailScreen({ hosts, keyId 
   const { dialogs, navigation } = useScreen();
   const change = useChange();
   const key = keys.find(keyId);
-  const [name, setName] = useState(key?.name);
+  const [firstName] = useState(key?.name ?? '');
   if (!key) return <Screen>{null}</Screen>;
   const users = keys.hostsUsing(key);
 
-  const rename = (typed: string): void => {
-    setName(typed);
-    void change.run(keys.rename(key, typed));
-  };
+  const rename = (typed: string): Promise<void> =>
+    change.run(keys.rename(key, typed.trim() || firstName));
 
   const remove = (): Promise<void> => {
     const removal = keys.remove(key, affected => dialogs.confirm(deletionOf(key, affected)));
@@ -44,7 +42,8 @@ export const KeyDetailScreen = observer(function KeyDetailScreen({ hosts, keyId 
     <Screen>
       <Field
         label="Name"
-        value={name}
+        defaultValue={firstName}
+        placeholder={firstName}
         onChangeText={rename}
         readOnly={saved.readOnly}
         keyboardType="default"

@@ -1,17 +1,12 @@
 import { act } from '@testing-library/react-native';
-import { utils } from 'ssh2';
 import { addHost } from '../../../test/addHost';
 import { launchApp } from '../../../test/launchApp';
+import { encryptedKey } from '../../../test/login/encryptedKey';
 import { withEngine } from '../../../test/login/withEngine';
 import { fill, see, tap, tapBarButton } from '../../../test/user';
 
 const engine = withEngine();
-const pair = utils.generateKeyPairSync('ecdsa', {
-  bits: 256,
-  passphrase: 'open sesame',
-  cipher: 'aes256-ctr',
-  rounds: 1,
-});
+const pair = encryptedKey('open sesame');
 
 async function openKeys({ pro = true } = {}) {
   const launched = await launchApp({ pro, engine: engine() });

@@ -16,9 +16,7 @@ export function PasswordFields({ form }: { form: HostForm }): ReactElement {
         secret
         placeholder={keepsPassword ? 'Saved' : 'Ask each time'}
         hint={
-          keepsPassword
-            ? 'Type a new one to replace it.'
-            : "If you enter it, it is kept in this phone's keychain."
+          keepsPassword ? 'Type a new one to replace it.' : "Kept in this phone's keychain only."
         }
       />
       {keepsPassword && (

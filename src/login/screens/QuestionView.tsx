@@ -38,7 +38,8 @@ function UnknownKey({ question }: { question: QuestionOf<'hostKeyUnknown'> }): R
     >
       <Fingerprint label="Fingerprint" hostKey={question.hostKey} />
       <Text variant="caption" tone="muted" selectable>
-        {`To be sure, compare it with what the server prints for\nssh-keygen -lf ${keyFile}`}
+        {'To check it, run this on the server:\n'}
+        <Text variant="monoSmall" tone="muted">{`ssh-keygen -lf ${keyFile}`}</Text>
       </Text>
       <Button kind="primary" label="Trust and connect" onPress={() => question.answer(true)} />
       <Button kind="quiet" label="Cancel" onPress={() => question.answer(false)} />
@@ -68,7 +69,7 @@ function SavePassword({ question }: { question: QuestionOf<'savePassword'> }): R
     <LitPanel
       icon={RectangleEllipsis}
       title="Update the saved password?"
-      detail="You are logged in, with another password than the one saved for this host."
+      detail="The password that logged you in is not the one saved for this host."
     >
       {problem && <Notice kind="error" title={problem.message} detail={problem.detail} />}
       <Button kind="primary" label="Update password" onPress={() => question.answer(true)} />
