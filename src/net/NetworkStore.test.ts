@@ -52,3 +52,12 @@ test('a return to the app raises no prompt before onboarding has asked', async (
 
   expect(networkStatus.prompted).toBe(false);
 });
+
+test('the link stays when the system fails to list its interfaces', async () => {
+  const { network, networkStatus } = await onWifi();
+  networkStatus.interfaceInfo = () => Promise.reject(new Error('getifaddrs failed'));
+
+  await network.refresh();
+
+  expect(network.link.name).toBe('wlan0');
+});

@@ -12,6 +12,7 @@ export class NetworkStore {
   interfaces: NetworkInterface[] = [];
   permission: Permission | 'notAsked' = 'notAsked';
   private latestRefresh = 0;
+  private appliedRefresh = 0;
   private readonly subscriptions: Cancel[];
 
   constructor(private readonly deps: Dependencies) {
@@ -34,8 +35,10 @@ export class NetworkStore {
 
   async refresh(): Promise<void> {
     const thisRefresh = ++this.latestRefresh;
-    const reported = await this.deps.networkStatus.interfaceInfo();
-    if (thisRefresh !== this.latestRefresh) return;
+    // A system that fails to answer has said nothing new, and the next change or scan asks again.
+    const reported = await this.deps.networkStatus.interfaceInfo().catch(() => undefined);
+    if (!reported || thisRefresh < this.appliedRefresh) return;
+    this.appliedRefresh = thisRefresh;
     const interfaces = reported.map(each => ({ ...each, ssid: each.ssid && oneLine(each.ssid) }));
     // The engine learns of a link first, so that nothing is sent on it unbound.
     await this.tellEngine(chooseLink(interfaces));

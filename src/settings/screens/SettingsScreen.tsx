@@ -13,7 +13,6 @@ import { ClearDataSection } from './ClearDataSection';
 const INTERVALS = [
   { value: 30, label: '30 s' },
   { value: 60, label: '1 min' },
-  { value: 120, label: '2 min' },
   { value: 300, label: '5 min' },
   { value: 600, label: '10 min' },
 ];
