@@ -1,5 +1,5 @@
 import { PI } from '../../test/devices/hosts';
-import { loadHome, restart, scannedHome } from '../../test/devices/loadHome';
+import { loadHome, scannedHome } from '../../test/devices/loadHome';
 import { MOBILE_DATA } from '../../test/fakes/FakeNetworkStatus';
 import { openPortsOf, titleOf } from './Device';
 

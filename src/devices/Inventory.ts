@@ -42,7 +42,8 @@ export class Inventory {
     const transitions = changed.flatMap(device => transitionOf(this.get(device.id), device) ?? []);
     this.put(changed);
     const wasSaved = await this.write(changed);
-    await this.events.log(transitions);
+    // Some may have been removed while they were being written.
+    await this.events.log(transitions.filter(({ deviceId }) => this.byId.has(deviceId)));
     return wasSaved;
   }
 

@@ -10,7 +10,7 @@ const AT = '2027-01-07T12:00:00.000Z';
 const idsOf = scans => scans.map(({ id }) => id);
 
 function recordScan(home, devices = []) {
-  const scan = { network: { id: 'home', name: 'Wi-Fi' }, range: '192.168.0.0/22', startedAt: AT };
+  const scan = { networkId: 'home', networkName: 'Wi-Fi', range: '192.168.0.0/22', startedAt: AT };
   return home.history.newRecorder()({ ...scan, status: 'completed', devices });
 }
 
@@ -77,6 +77,16 @@ test('a damaged record costs only that scan', async () => {
   await home.storage.open('scans').setMany({ 4: 'not a record' });
 
   expect(idsOf(await home.scans())).toEqual(['6', '5', '3', '2', '1']);
+});
+
+test('a history that could not be read is not written over', async () => {
+  const home = await restart(await scannedHome(HOUSEHOLD));
+  const stored = home.storage.contents('snapshots');
+
+  home.storage.readable = false;
+  await home.scan();
+
+  expect(home.storage.contents('snapshots')).toEqual(stored);
 });
 
 test('a scan in which the app died is failed, and keeps what it had found', async () => {

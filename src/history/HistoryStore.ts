@@ -26,7 +26,7 @@ export class HistoryStore implements ScanHistory {
   private ids: string[] | undefined = undefined;
   /** The records of the first of `ids`. It is `undefined` until a page has been asked for. */
   private pages: ScanRecord[] | undefined = undefined;
-  private runningId: string | undefined = undefined;
+  private readonly runningIds = new Set<string>();
   private readonly inTurn = pLimit(1);
 
   constructor(
@@ -84,9 +84,9 @@ export class HistoryStore implements ScanHistory {
     let id: string | undefined;
     return report =>
       this.inTurn(async () => {
-        const [latestId = 0] = await this.allIds();
-        id ??= String(Number(latestId) + 1);
-        this.runningId = report.status === 'running' ? id : undefined;
+        id ??= await this.claimId(report);
+        if (id === undefined) return;
+        if (report.status !== 'running') this.runningIds.delete(id);
         await this.save(id, report);
       });
   }
@@ -126,19 +126,26 @@ export class HistoryStore implements ScanHistory {
   }
 
   private withTrueStatus<Stored extends ScanRecord>(record: Stored): Stored {
-    const wasCutOff = record.status === 'running' && record.id !== this.runningId;
+    const wasCutOff = record.status === 'running' && !this.runningIds.has(record.id);
     return wasCutOff ? { ...record, ...CUT_OFF } : record;
   }
 
-  private async save(id: string, report: ScanReport): Promise<void> {
-    const { network, devices: found, ...facts } = report;
+  /** A number is this scan's only once its record is stored, so no snapshot is written over. */
+  private async claimId(report: ScanReport): Promise<string | undefined> {
+    const [latestId = 0] = await this.allIds();
+    const id = String(Number(latestId) + 1);
+    if (!(await this.save(id, { ...report, status: 'running', devices: [] }))) return undefined;
+    this.runningIds.add(id);
+    return id;
+  }
+
+  private async save(id: string, report: ScanReport): Promise<boolean> {
+    const { devices: found, ...facts } = report;
     const devices = sortedByIp(found);
     const record: ScanRecord = {
       ...facts,
       ...(await this.comparisonOf(report)),
       id,
-      networkId: network.id,
-      networkName: network.name,
       deviceIds: devices.map(device => device.id),
       portRange: this.deps.entitlement.isPro ? 'pro' : 'free',
     };
@@ -147,13 +154,14 @@ export class HistoryStore implements ScanHistory {
       if (wasSaved) this.show(record);
       else this.pages = this.pages?.map(each => this.withTrueStatus(each));
     });
+    return wasSaved;
   }
 
   private async comparisonOf(
     report: ScanReport,
   ): Promise<Pick<ScanRecord, 'previousId' | 'changeCounts'>> {
     if (report.status === 'running') return {};
-    const previous = await this.archive.lastCompletedOn(report.network.id);
+    const previous = await this.archive.lastCompletedOn(report.networkId);
     if (!previous || !isWhole(previous)) return {};
     const changeCounts = countChanges(changesBetween(previous, report));
     return { previousId: previous.id, changeCounts };

@@ -75,8 +75,7 @@ export class Scan {
         this.publisher.request();
       },
     });
-    // The system can be late to tell of a lost link, whose silence must not pass for a result.
-    if (result.status === 'completed') await this.deps.network.refresh();
+    await this.catchUpWithSystem(result);
     watchers.forEach(cancel => cancel());
     this.publisher.cancel();
     this.publish();
@@ -100,6 +99,15 @@ export class Scan {
         if (visibility === 'background') this.interrupt(WENT_TO_BACKGROUND);
       }),
     ];
+  }
+
+  /** The system can be late to tell of a lost link or permission. Neither may pass for silence. */
+  private async catchUpWithSystem(result: DiscoveryResult): Promise<void> {
+    const { network } = this.deps;
+    if (result.status === 'completed') await network.refresh();
+    if (result.status === 'failed' && result.cause === 'notPermitted') {
+      await network.checkPermission();
+    }
   }
 
   private interrupt(problem: string): void {

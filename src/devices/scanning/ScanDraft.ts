@@ -6,7 +6,7 @@ import { summaryOf } from '../DeviceSummary';
 import type { Inventory } from '../Inventory';
 import { ScanMerger, type Merge } from '../merge/ScanMerger';
 import type { KnownNetworks } from '../networks/KnownNetworks';
-import { namedAfter, type Network } from '../networks/Network';
+import { namedAfter, networkName, type Network } from '../networks/Network';
 import type { Scan, ScanEnd } from './Scan';
 import type { ScanHistory, ScanRecorder, ScanReport } from './ScanHistory';
 import { Throttle } from './Throttle';
@@ -69,9 +69,16 @@ export class ScanDraft {
     found: Device[] = this.merge.found,
   ): Promise<void> {
     const { link, range, startedAt, finishedAt } = this.scan;
-    const network = namedAfter(this.network, link);
-    const devices = found.map(summaryOf);
-    return this.recorder({ network, range, startedAt, finishedAt, status, problem, devices });
+    return this.recorder({
+      networkId: this.network.id,
+      networkName: networkName(namedAfter(this.network, link)),
+      range,
+      startedAt,
+      finishedAt,
+      status,
+      problem,
+      devices: found.map(summaryOf),
+    });
   }
 
   async commit(end: ScanEnd): Promise<void> {

@@ -1,11 +1,11 @@
 import type { DeviceSummary } from '../DeviceSummary';
-import type { Network } from '../networks/Network';
 
 export const SCAN_STATUSES = ['running', 'completed', 'cancelled', 'failed'] as const;
 export type ScanStatus = (typeof SCAN_STATUSES)[number];
 
 export interface ScanReport {
-  network: Pick<Network, 'id' | 'name'>;
+  networkId: string;
+  networkName: string;
   /** The subnet that the scan covers, in CIDR form. */
   range: string;
   startedAt: string;

@@ -17,7 +17,7 @@ test('a device shows its hostname, ports with banners, reasons and events', asyn
   await see('pi-lab.local');
   await see('SSH-2.0-OpenSSH_9.2p1 Raspbian-2');
   await see(/^Port 22 is open/);
-  await see('New on the network');
+  await see('New device');
 });
 
 test('services of one type are each shown under their own name', async () => {

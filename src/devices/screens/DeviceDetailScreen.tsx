@@ -8,12 +8,11 @@ import { Row } from '../../ui/Row';
 import { Screen } from '../../ui/Screen';
 import { Section } from '../../ui/Section';
 import type { Devices } from '../createDevices';
-import type { Device } from '../Device';
-import { LIKELY_TYPE_NAMES } from '../type/likelyType';
 import { DeviceActivity } from './DeviceActivity';
 import { DevicePanel } from './DevicePanel';
 import { DeviceTools } from './DeviceTools';
 import { OpenPorts } from './OpenPorts';
+import { Reasons } from './Reasons';
 import { RemoveButton } from './RemoveButton';
 
 interface Props {
@@ -43,9 +42,7 @@ export const DeviceDetailScreen = observer(function DeviceDetailScreen(props: Pr
         <Fact label="First seen" value={dateTimeText(device.firstSeen)} />
         <Fact label="Last seen" value={dateTimeText(device.lastSeen)} />
       </Section>
-      <Section title="Likely type">
-        <Row title={LIKELY_TYPE_NAMES[device.likelyType]} detail={reasonsText(device)} />
-      </Section>
+      <Reasons device={device} />
       {!device.isPhone && <OpenPorts device={device} />}
       {device.announcements.length > 0 && (
         <Section title="Services">
@@ -59,8 +56,3 @@ export const DeviceDetailScreen = observer(function DeviceDetailScreen(props: Pr
     </Screen>
   );
 });
-
-function reasonsText({ matches }: Device): string {
-  if (matches.length === 0) return 'It shows nothing that says what it is. A port scan may tell.';
-  return matches.map(({ reason }) => reason).join('\n');
-}

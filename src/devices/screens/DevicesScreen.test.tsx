@@ -18,8 +18,8 @@ test('a row gives the name, address, type, model, port count and presence', asyn
   );
 });
 
-test('a finding redraws no row that stays where it is', async () => {
-  const home = await launchHome({ '192.168.1.200': { echo: false }, '192.168.1.20': PI });
+test('a finding redraws no row but its own', async () => {
+  const home = await launchHome({ '192.168.1.200': { echo: false }, '192.168.1.250': PI });
   await tap('Scan');
   await home.wait(2);
   const drawings = () => ['This phone', 'pi-lab'].map(name => onScreen().getByText(name).props);
@@ -99,6 +99,16 @@ test('a failed scan gives its cause', async () => {
   await home.scan();
 
   await see(/The network connection was lost/);
+});
+
+test('a permission that was taken away in the meantime leads to the settings button', async () => {
+  const home = await launchHome(HOUSEHOLD);
+  home.platform.networkStatus.permission = 'denied';
+  home.engine.failure = 'notPermitted';
+
+  await home.scan();
+
+  await see('Open Settings');
 });
 
 test('the user settles whether a lookalike is the same network', async () => {

@@ -8,7 +8,7 @@ import { summaryOf } from '../DeviceSummary';
 import { newSince } from '../list/filters';
 import { DeviceRow } from './DeviceRow';
 import { ListControls } from './ListControls';
-import { ListEnd } from './ListEnd';
+import { NoRows } from './NoRows';
 import { ScanNotices } from './ScanNotices';
 import { ScanPanel } from './ScanPanel';
 
@@ -31,7 +31,7 @@ export const DevicesScreen = observer(function DevicesScreen({ devices, network 
       items={list.shown}
       keyOf={device => device.id}
       renderItem={device => <ListedDevice device={device} />}
-      footer={<ListEnd devices={devices} network={network} />}
+      footer={<NoRows devices={devices} network={network} />}
     />
   );
 });

@@ -40,5 +40,6 @@ export const MonitoringControls = observer(function MonitoringControls(props: {
 
 const styles = StyleSheet.create({
   controls: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACE.s },
-  toggle: { flexGrow: 1, flexShrink: 1 },
+  // It takes all the spare room, until large text gives the tile a line of its own.
+  toggle: { flexGrow: 100, flexShrink: 1 },
 });

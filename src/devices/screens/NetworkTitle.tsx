@@ -7,7 +7,7 @@ import { useScreen } from '../../ui/ScreenContext';
 import { Tappable } from '../../ui/Tappable';
 import { Text } from '../../ui/Text';
 import { ICON_SIZE, SPACE } from '../../ui/theme';
-import type { Network } from '../networks/Network';
+import { networkName, type Network } from '../networks/Network';
 
 interface Props {
   shown: Network | undefined;
@@ -34,7 +34,7 @@ export const NetworkTitle = observer(function NetworkTitle({ shown, network }: P
     <View style={styles.title}>
       <View style={styles.texts}>
         <Text variant="heading" role="heading" numberOfLines={2}>
-          {link?.ssid ?? shown?.name ?? 'No network'}
+          {link?.ssid ?? (shown ? networkName(shown) : 'No network')}
         </Text>
         {shown && (
           <Text variant="monoSmall" tone="muted">

@@ -5,7 +5,7 @@ import { Button } from '../../ui/Button';
 import { Notice } from '../../ui/Notice';
 import { Row } from '../../ui/Row';
 import { Section } from '../../ui/Section';
-import type { Network } from '../networks/Network';
+import { networkName, type Network } from '../networks/Network';
 import type { NetworkQuestion } from '../scanning/Scanner';
 
 const DOUBTS: Record<NetworkQuestion['doubt'], string> = {
@@ -29,7 +29,7 @@ export function SameNetworkQuestion({ question, onAnswer }: Props): ReactElement
         {question.lookalikes.map(network => (
           <Row
             key={network.id}
-            title={`Same as ${network.name}`}
+            title={`Same as ${networkName(network)}`}
             detail={network.lastScanAt && `Scanned ${dateTimeText(network.lastScanAt)}`}
             onPress={() => onAnswer(network)}
           />

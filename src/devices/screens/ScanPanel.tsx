@@ -2,7 +2,7 @@ import Radar from 'lucide-react-native/icons/radar';
 import Square from 'lucide-react-native/icons/square';
 import { observer } from 'mobx-react-lite';
 import { useMemo } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import type { NetworkStore } from '../../net/NetworkStore';
 import { scanRange } from '../../scan/discovery/scanRange';
 import { timeAgo } from '../../time/timeText';
@@ -15,7 +15,11 @@ import { SPACE } from '../../ui/theme';
 import type { Devices } from '../createDevices';
 import type { Scan } from '../scanning/Scan';
 import { AddressMap } from './AddressMap';
+import { countText } from './countText';
 import { NetworkTitle } from './NetworkTitle';
+
+/** On a shorter screen, the rows need the room. */
+const MIN_HEIGHT_FOR_MAP = 700;
 
 interface Props {
   devices: Devices;
@@ -27,18 +31,23 @@ export const ScanPanel = observer(function ScanPanel({ devices, network }: Props
   const { link } = network;
   const running = scanner.state.kind === 'running' ? scanner.state.draft.scan : undefined;
   const linkRange = useMemo(() => link && scanRange(link).subnet.cidr, [link]);
+  const hasRoomForMap = useWindowDimensions().height >= MIN_HEIGHT_FOR_MAP;
   const range = linkRange ?? list.network?.subnet;
   const online = list.all.filter(device => device.online);
+  // Away from the network, nobody knows what is online.
+  const tally = link ? `${online.length} online` : countText(list.all.length, 'device');
   const lastScanAt = scanner.draft?.scan.startedAt ?? list.network?.lastScanAt;
   const isBlocked = network.permission === 'denied' || scanner.state.kind === 'asking';
 
   return (
     <GlowPanel>
       <NetworkTitle shown={list.network} network={network} />
-      {range && <AddressMap range={range} litAddresses={online.map(({ ip }) => ip)} />}
+      {range && hasRoomForMap && (
+        <AddressMap range={range} litAddresses={online.map(({ ip }) => ip)} />
+      )}
       <View style={styles.foot}>
         <View style={styles.texts}>
-          <Text variant="title">{list.isEmpty ? 'Who is here?' : `${online.length} online`}</Text>
+          <Text variant="title">{list.isEmpty ? 'Who is here?' : tally}</Text>
           {running ? <ProbedCount scan={running} /> : <LastScan at={lastScanAt} />}
         </View>
         {running ? (
@@ -79,7 +88,11 @@ const ProbedCount = observer(function ProbedCount({ scan }: { scan: Scan }) {
 
 const Progress = observer(function Progress({ scan }: { scan: Scan }) {
   const { probed, total } = scan.progress;
-  return <ProgressBar label="Hosts probed" done={probed} total={total} />;
+  return (
+    <View style={styles.progress}>
+      <ProgressBar label="Hosts probed" done={probed} total={total} />
+    </View>
+  );
 });
 
 const styles = StyleSheet.create({
@@ -87,4 +100,6 @@ const styles = StyleSheet.create({
   // Beside the texts the button keeps its size. On a line of its own it fills the line.
   texts: { flexGrow: 100, maxWidth: '100%' },
   button: { flexGrow: 1 },
+  // It lies along the panel's lower edge, so the list does not jump when a scan starts or ends.
+  progress: { bottom: 0, left: 0, position: 'absolute', right: 0 },
 });

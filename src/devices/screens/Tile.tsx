@@ -31,6 +31,7 @@ const styles = StyleSheet.create({
   tile: {
     alignItems: 'center',
     borderRadius: RADIUS.card,
+    flexGrow: 1,
     gap: 2,
     justifyContent: 'center',
     minWidth: 88,

@@ -13,7 +13,7 @@ interface Look {
 }
 
 export const ACTIVITY_LOOKS: Record<ActivityLine['type'], Look> = {
-  new: { words: 'New on the network', icon: Sparkles, lit: true },
+  new: { words: 'New device', icon: Sparkles, lit: true },
   online: { words: 'Came online', icon: Power, lit: true },
   offline: { words: 'Went offline', icon: PowerOff, lit: false },
   comesAndGoes: { words: 'Comes and goes', icon: Repeat, lit: false },

@@ -1,26 +1,10 @@
-import type { LucideIcon } from 'lucide-react-native';
-import ArrowRightLeft from 'lucide-react-native/icons/arrow-right-left';
-import CircleMinus from 'lucide-react-native/icons/circle-minus';
-import CirclePlus from 'lucide-react-native/icons/circle-plus';
-import Lock from 'lucide-react-native/icons/lock';
-import LockOpen from 'lucide-react-native/icons/lock-open';
-import Power from 'lucide-react-native/icons/power';
 import type { ReactElement } from 'react';
 import { PagedSection } from '../../devices/screens/PagedSection';
 import { dateTimeText } from '../../time/timeText';
 import { Icon } from '../../ui/Icon';
 import { Row } from '../../ui/Row';
-import type { Tone } from '../../ui/theme';
-import type { Change, ChangeKind } from '../changes';
-
-const LOOKS: Record<ChangeKind, { icon: LucideIcon; tone: Tone }> = {
-  new: { icon: CirclePlus, tone: 'good' },
-  back: { icon: Power, tone: 'good' },
-  gone: { icon: CircleMinus, tone: 'danger' },
-  moved: { icon: ArrowRightLeft, tone: 'accent' },
-  opened: { icon: LockOpen, tone: 'accent' },
-  closed: { icon: Lock, tone: 'muted' },
-};
+import type { Change } from '../changes';
+import { CHANGE_LOOKS } from './changeLook';
 
 export function Changes({ since, list }: { since: string; list: Change[] }): ReactElement {
   return (
@@ -31,7 +15,7 @@ export function Changes({ since, list }: { since: string; list: Change[] }): Rea
       renderItem={change => (
         <Row
           key={`${change.kind} ${change.device.id}`}
-          leading={<Icon {...LOOKS[change.kind]} />}
+          leading={<Icon {...CHANGE_LOOKS[change.kind]} />}
           title={change.device.name ?? change.device.ip}
           detail={changeText(change)}
         />

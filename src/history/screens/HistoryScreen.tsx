@@ -1,18 +1,13 @@
 import Radar from 'lucide-react-native/icons/radar';
 import { observer } from 'mobx-react-lite';
-import { useEffect, type ReactElement } from 'react';
-import { countText } from '../../devices/screens/countText';
-import { dateTimeText } from '../../time/timeText';
+import { useEffect } from 'react';
 import { Button } from '../../ui/Button';
 import { EmptyState } from '../../ui/EmptyState';
-import { Lamp } from '../../ui/Lamp';
 import { ListScreen } from '../../ui/ListScreen';
-import { Row } from '../../ui/Row';
 import { useScreen } from '../../ui/ScreenContext';
 import type { History } from '../createHistory';
-import type { ScanRecord } from '../ScanRecord';
 import { FreeLimitNotice } from './FreeLimitNotice';
-import { changeCountsText, STATUS_LOOKS } from './scanLook';
+import { ScanRow } from './ScanRow';
 
 export const HistoryScreen = observer(function HistoryScreen({ history }: { history: History }) {
   const { navigation } = useScreen();
@@ -42,18 +37,3 @@ export const HistoryScreen = observer(function HistoryScreen({ history }: { hist
     />
   );
 });
-
-function ScanRow({ scan }: { scan: ScanRecord }): ReactElement {
-  const { navigation } = useScreen();
-  const { word, icon } = STATUS_LOOKS[scan.status];
-  const facts = [scan.networkName, countText(scan.deviceIds.length, 'device'), word].join(' · ');
-  const changes = changeCountsText(scan.changeCounts);
-  return (
-    <Row
-      leading={<Lamp icon={icon} lit={scan.status === 'completed'} size={40} />}
-      title={dateTimeText(scan.startedAt)}
-      detail={changes ? `${facts}\n${changes}` : facts}
-      onPress={() => navigation.open('ScanDetail', { scanId: scan.id })}
-    />
-  );
-}

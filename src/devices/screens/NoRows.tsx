@@ -5,17 +5,16 @@ import type { NetworkStore } from '../../net/NetworkStore';
 import { Button } from '../../ui/Button';
 import { EmptyState } from '../../ui/EmptyState';
 import type { Devices } from '../createDevices';
-import { ExportButton } from './ExportButton';
 
 interface Props {
   devices: Devices;
   network: NetworkStore;
 }
 
-/** What follows the rows, or stands in for them. */
-export const ListEnd = observer(function ListEnd({ devices, network }: Props) {
+/** Stands in for the rows when there are none, unless a notice above already says why. */
+export const NoRows = observer(function NoRows({ devices, network }: Props) {
   const { list, scanner } = devices;
-  if (list.shown.length > 0) return <ExportButton onExport={() => list.exportCsv()} />;
+  if (list.shown.length > 0) return null;
   if (!list.isEmpty) {
     return (
       <EmptyState icon={SearchX} title="No device matches.">
