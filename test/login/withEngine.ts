@@ -4,6 +4,10 @@ import { startEngine } from '../../dev/engine/startEngine';
 export function withEngine() {
   let running;
   beforeAll(() => void (running = startEngine()));
-  afterAll(() => running.stop());
+  afterAll(async () => {
+    // Lets the app that has just quit finish closing its connections.
+    await running.engine.reset();
+    await running.stop();
+  });
   return () => running.engine;
 }

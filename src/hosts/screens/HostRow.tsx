@@ -43,7 +43,7 @@ export function HostRow({ host, sshKey, live, onConnect, onEdit, onDelete }: Pro
             <Text variant="label" numberOfLines={2}>
               {host.label}
             </Text>
-            <Text variant="monoSmall" tone="muted" numberOfLines={3}>
+            <Text variant="monoSmall" tone="muted">
               {address}
             </Text>
             <View style={styles.facts}>

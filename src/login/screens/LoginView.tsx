@@ -1,4 +1,5 @@
 import { observer } from 'mobx-react-lite';
+import { useRef } from 'react';
 import { ActivityIndicator, ScrollView, StyleSheet, View } from 'react-native';
 import { hostAddress } from '../../hosts/Host';
 import { Button } from '../../ui/Button';
@@ -20,9 +21,19 @@ const STEP_TEXTS: Record<LoginStep, string> = {
 /** How far a login has come, what the server says, and what the user is asked. */
 export const LoginView = observer(function LoginView({ login }: { login: Login<unknown> }) {
   const colors = useColors();
-  const { host, question } = login;
+  const scroller = useRef<ScrollView>(null);
+  const { banner, host, question } = login;
+
+  /** A long banner would push the question out of sight. */
+  function scrollPastBanner(): void {
+    if (banner !== '') scroller.current?.scrollToEnd({ animated: false });
+  }
+
   return (
     <ScrollView
+      ref={scroller}
+      onContentSizeChange={scrollPastBanner}
+      onLayout={scrollPastBanner}
       keyboardShouldPersistTaps="handled"
       style={[styles.frame, { backgroundColor: colors.ground }]}
       contentContainerStyle={styles.content}
@@ -32,7 +43,7 @@ export const LoginView = observer(function LoginView({ login }: { login: Login<u
           {hostAddress(host)}
         </Text>
       )}
-      <ServerMessage text={login.banner} />
+      <ServerMessage text={banner} />
       {question ? (
         <QuestionView question={question} />
       ) : (
