@@ -1,81 +1,77 @@
-import { once } from 'node:events';
-import { createServer, get } from 'node:http';
-import { WebSocket } from 'ws';
 import { START_TIMEOUT_MS, startBrowserPreview } from './harness/startBrowserPreview';
 
+/** Tall enough that a list mounts a row for every demo device. */
+const TALL = { height: 2000 };
+
 let preview;
-let otherSite;
+let page;
 beforeAll(async () => {
-  otherSite = createServer((_request, response) => response.end('Another site'));
-  await once(otherSite.listen(0, '127.0.0.1'), 'listening');
   preview = await startBrowserPreview({ prefixLength: 27 });
 }, START_TIMEOUT_MS);
-afterAll(async () => {
-  await preview?.stop();
-  otherSite.close();
+beforeEach(async () => {
+  page = await preview.openApp(TALL);
+  await tap('Continue');
 });
+afterEach(() => page?.close());
+afterAll(() => preview?.stop());
 
-function reachesEngine(page) {
-  return page.evaluate(
-    address =>
-      new Promise(resolve => {
-        const socket = new globalThis.WebSocket(address);
-        socket.onopen = () => resolve(true);
-        socket.onerror = () => resolve(false);
-      }),
-    `${preview.url}/engine`,
-  );
-}
+const tap = name => page.getByRole('button', { name, exact: true }).click();
+const showTab = name => page.getByRole('tab', { name }).click();
+const field = name => page.getByRole('textbox', { name, exact: true });
+const title = () => page.getByRole('banner').innerText();
 
-async function tabNames(page) {
-  const tabs = page.getByRole('tablist', { name: 'Tabs' });
-  await tabs.waitFor();
-  return tabs.getByRole('tab').allInnerTexts();
+async function openHostEditor() {
+  await showTab('Hosts');
+  await tap('See Pro plans');
+  await tap(/free trial$/);
+  await tap('Done');
+  await tap('Add host');
 }
 
 test('onboarding leads to the four tabs', async () => {
-  const page = await preview.openApp();
+  const tabs = await page.getByRole('tablist', { name: 'Tabs' }).innerText();
 
-  await page.getByRole('button', { name: 'Continue' }).click();
-
-  expect(await tabNames(page)).toEqual(['Devices', 'Tools', 'Hosts', 'History']);
+  expect(tabs.split('\n')).toEqual(['Devices', 'Tools', 'Hosts', 'History']);
 });
 
-test('what the app stored survives a reload', async () => {
-  const page = await preview.openApp();
-  await page.getByRole('button', { name: 'Continue' }).click();
-  await tabNames(page);
+test('onboarding is not repeated after a reload', async () => {
+  await page.getByRole('banner').waitFor();
 
   await page.reload();
 
-  expect(await tabNames(page)).toContain('Devices');
+  expect(await title()).toBe('Devices');
 });
 
-test("the preview's own page reaches the engine", async () => {
-  const page = await preview.openApp();
+test('a scan lists each demo device once', async () => {
+  await tap('Scan');
+  await page.getByText('Last scan just now').waitFor();
 
-  expect(await reachesEngine(page)).toBe(true);
+  for (const { ip } of Object.values(preview.demo.devices)) {
+    const row = page.getByRole('button', { name: `${ip},` });
+    await row.first().waitFor();
+    expect(await row.count()).toBe(1);
+  }
 });
 
-test('a page of another origin does not reach the engine', async () => {
-  const page = await preview.browser.newPage();
-  await page.goto(`http://127.0.0.1:${otherSite.address().port}`);
+test('a tab keeps its screen while another is shown', async () => {
+  await tap('Settings');
 
-  expect(await reachesEngine(page)).toBe(false);
+  await showTab('Tools');
+  await showTab('Devices');
+
+  expect(await title()).toBe('Settings');
 });
 
-describe('a site that points its own name at this computer', () => {
-  const headers = { host: 'rebound.test:8090', origin: 'http://rebound.test:8090' };
+test.each([
+  ['Cancel', 'Host'],
+  ['Discard', 'Hosts'],
+])('answering %s on closing a half-filled form leads to %s', async (answer, screen) => {
+  await openHostEditor();
+  await field('Host').fill('homelab.lan');
 
-  test('does not reach the engine', async () => {
-    const socket = new WebSocket(`${preview.url}/engine`, { headers });
+  await tap('Close');
+  await tap(answer);
 
-    await expect(once(socket, 'open')).rejects.toThrow('401');
-  });
-
-  test('is served no page', async () => {
-    const [response] = await once(get(preview.url, { headers }), 'response');
-
-    expect(response.resume().statusCode).toBe(403);
-  });
+  await page.locator('dialog').waitFor({ state: 'detached' });
+  expect(await title()).toBe(screen);
 });

@@ -5,6 +5,13 @@ const ROOT = path.join(__dirname, '../../..');
 
 export type Bundler = Awaited<ReturnType<typeof createConnectMiddleware>>;
 
+export interface BundlerOptions {
+  /** Whether a reload shows edits to the source. */
+  watch?: boolean;
+  /** Where Metro keeps its list of the project's files between runs. */
+  fileMapCacheDirectory?: string;
+}
+
 /** Picks the renderer and nothing else: every stand-in is an argument in `main.ts`. */
 const WEB_RENDERER: MetroConfig = {
   resolver: {
@@ -20,8 +27,12 @@ const WEB_RENDERER: MetroConfig = {
 };
 
 /** Metro as the phones use it, but for the renderer. */
-export async function startBundler(watch: boolean): Promise<Bundler> {
+export async function startBundler({
+  watch = false,
+  fileMapCacheDirectory,
+}: BundlerOptions): Promise<Bundler> {
   const config = mergeConfig(await loadConfig({ cwd: ROOT }), WEB_RENDERER, {
+    fileMapCacheDirectory,
     maxWorkers: 2,
     reporter: {
       update(event) {

@@ -8,7 +8,7 @@ import { WebSocketServer } from 'ws';
 import type { NetworkInterface } from '../../../src/platform/NetworkStatus';
 import { LOOPBACK } from '../../demo/listenOnLoopback';
 import { serveEngine } from './serveEngine';
-import { startBundler } from './startBundler';
+import { startBundler, type BundlerOptions } from './startBundler';
 
 export interface PreviewNetwork {
   interfaces: NetworkInterface[];
@@ -16,11 +16,9 @@ export interface PreviewNetwork {
   confine(call: Call): Call;
 }
 
-export interface PreviewOptions {
+export interface PreviewOptions extends BundlerOptions {
   /** If it is busy or not given, the system picks one. */
   port?: number;
-  /** Whether a reload shows edits to the source. */
-  watch?: boolean;
 }
 
 export interface Preview {
@@ -31,9 +29,9 @@ export interface Preview {
 
 export async function startPreview(
   network: PreviewNetwork,
-  { port = 0, watch = false }: PreviewOptions = {},
+  { port = 0, ...bundling }: PreviewOptions,
 ): Promise<Preview> {
-  const bundler = await startBundler(watch);
+  const bundler = await startBundler(bundling);
 
   const server = createServer((request, response) => {
     if (!namesThisComputer(request)) response.writeHead(403).end();

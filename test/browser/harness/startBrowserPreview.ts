@@ -1,3 +1,6 @@
+import { mkdtemp, rm } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
+import path from 'node:path';
 import type { Browser, Page } from 'playwright-core';
 import {
   startDemoNetwork,
@@ -24,7 +27,7 @@ export interface BrowserPreview {
 export async function startBrowserPreview(options?: DemoOptions): Promise<BrowserPreview> {
   const stops: (() => Promise<void>)[] = [];
   async function stop(): Promise<void> {
-    for (const stopOne of stops.splice(0)) await stopOne();
+    for (const stopOne of stops.splice(0).reverse()) await stopOne();
   }
 
   try {
@@ -32,7 +35,10 @@ export async function startBrowserPreview(options?: DemoOptions): Promise<Browse
     stops.push(() => browser.close());
     const demo = await startDemoNetwork(options);
     stops.push(demo.stop);
-    const { url, stop: stopPreview } = await startPreview(demo);
+    // In Jest's sandbox Metro cannot read back its list of files, as `instanceof Map` fails there.
+    const fileMapCacheDirectory = await mkdtemp(path.join(tmpdir(), 'lanterm-metro-'));
+    stops.push(() => rm(fileMapCacheDirectory, { recursive: true }));
+    const { url, stop: stopPreview } = await startPreview(demo, { fileMapCacheDirectory });
     stops.push(stopPreview);
     await buildBundle(url);
     return { demo, browser, url, stop, openApp: phone => openApp(browser, url, phone) };
