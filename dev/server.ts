@@ -27,12 +27,6 @@ async function main(): Promise<void> {
   });
   server.get<OfCustomer>('/demo/cancel/:customerId', async ({ params }) => {
     gateway.cancel(params.customerId);
-    await server.inject({
-      method: 'POST',
-      url: '/webhook',
-      headers: { 'Content-Type': 'application/json' },
-      body: JSON.stringify(params.customerId),
-    });
     return 'The subscription will not renew.';
   });
   await serve(server, HOST, Number(PORT));

@@ -65,6 +65,14 @@ export class Shop {
     return this.record(customerId, () => this.closeCheckouts(customerId));
   }
 
+  /** The buyer may be back before any event about what they changed there. */
+  async openPortal({ customerId }: Buyer): Promise<string> {
+    await this.pool.query(`UPDATE buyers SET stale_at = 'epoch' WHERE customer_id = $1`, [
+      customerId,
+    ]);
+    return this.gateway.openPortal(customerId);
+  }
+
   /** The processor's account may have customers of other products, who are left alone. */
   async onEvent(customerId: string): Promise<void> {
     const ours = await this.pool.query('SELECT FROM buyers WHERE customer_id = $1', [customerId]);

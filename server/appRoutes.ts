@@ -64,6 +64,6 @@ export const appRoutes: FastifyPluginAsyncZod<Options> = async (server, options)
   server.post('/portal', { schema: { body: codeRequest } }, async ({ body, ip }) => {
     const buyer = await findBuyer(body.code, ip);
     if (!buyer) return { kind: 'unknownCode' };
-    return { url: await gateway.openPortal(buyer.customerId) };
+    return { url: await shop.openPortal(buyer) };
   });
 };

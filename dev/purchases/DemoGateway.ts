@@ -44,9 +44,9 @@ export class DemoGateway implements Gateway {
     return `${this.publicUrl}/demo/cancel/${customerId}`;
   }
 
-  /** An event is the customer's id, as JSON. */
-  async readWebhook(body: Buffer): Promise<Webhook> {
-    return { signed: true, customerId: JSON.parse(body.toString()) };
+  /** It sends no events. */
+  async readWebhook(): Promise<Webhook> {
+    return { signed: false };
   }
 
   /** Pays the open checkout, and gives the page that follows it. */

@@ -11,7 +11,11 @@ export const DEMO_PRODUCTS: Product[] = [
 ];
 
 /** What paying for a product gives. */
-export function demoPlan(product: ProductId, trialAllowed: boolean, nowMs: number): { source: ProductId | 'trial'; expiresAt: string | undefined } {
+export function demoPlan(
+  product: ProductId,
+  trialAllowed: boolean,
+  nowMs: number,
+): { source: ProductId | 'trial'; expiresAt: string | undefined } {
   if (product === 'lifetime') return { source: product, expiresAt: undefined };
   const source = product === 'yearly' && trialAllowed ? 'trial' : product;
   return { source, expiresAt: isoDate(nowMs + PERIOD_DAYS[source] * DAY_MS) };

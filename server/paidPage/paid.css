@@ -1,7 +1,10 @@
 body {
   background: #17110b;
   color: #fbf1e1;
-  font: 1rem/1.4 ui-rounded, system-ui, sans-serif;
+  font:
+    1rem/1.4 ui-rounded,
+    system-ui,
+    sans-serif;
   margin: 0 auto;
   max-width: 28rem;
   padding: 1rem;

@@ -7,7 +7,12 @@ type Api = Stripe['v1'];
 type IsReversed = (paymentIntentId: string | undefined) => boolean;
 
 /** Inquiries, which are the `warning_` ones, take no money back. */
-const HARMLESS_DISPUTES = ['won', 'warning_needs_response', 'warning_under_review', 'warning_closed'];
+const HARMLESS_DISPUTES = [
+  'won',
+  'warning_needs_response',
+  'warning_under_review',
+  'warning_closed',
+];
 
 export async function readAccount(api: Api, customer: string): Promise<Account> {
   const newest = { customer, limit: 100 };
@@ -20,7 +25,7 @@ export async function readAccount(api: Api, customer: string): Promise<Account> 
   const isReversed = await findReversals(api, charges.data);
   const completed = sessions.data.filter(({ status }) => status === 'complete');
   const lifetimes = completed.filter(({ mode }) => mode === 'payment');
-  const running = subscriptions.data.filter(({ status }) => status !== 'incomplete_expired');
+  const running = subscriptions.data.filter(subscription => wasOrdered(subscription, completed));
   return {
     purchases: [
       ...lifetimes.map(session => lifetimePurchase(session, isReversed)),
@@ -29,6 +34,15 @@ export async function readAccount(api: Api, customer: string): Promise<Account> 
     checkoutOpen: sessions.data.some(({ status }) => status === 'open'),
     hasSubscribed: completed.some(({ mode }) => mode === 'subscription'),
   };
+}
+
+/** A card that is declined at the checkout can leave an incomplete subscription behind. */
+function wasOrdered(
+  { id, status }: Stripe.Subscription,
+  completed: Stripe.Checkout.Session[],
+): boolean {
+  if (status === 'incomplete') return completed.some(session => idOf(session.subscription) === id);
+  return status !== 'incomplete_expired';
 }
 
 /** A payment stays `succeeded` and its invoice `paid` when the money goes back. Its charge knows. */
@@ -94,6 +108,7 @@ function invoiceState(invoice: Stripe.Invoice, isReversed: IsReversed): Purchase
 }
 
 function expanded<T extends object>(related: string | T | null): T {
-  if (related === null || typeof related === 'string') throw new Error('Stripe left an object out.');
+  if (related === null || typeof related === 'string')
+    throw new Error('Stripe left an object out.');
   return related;
 }

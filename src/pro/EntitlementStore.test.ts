@@ -133,7 +133,10 @@ describe('while the store answers', () => {
   }
 
   test('a cancelled subscription ends on time, even 40 days on', async () => {
-    const { clock, changes } = await userWith({ ...CANCELLED, expiresAt: isoDate(START + 40 * DAY) });
+    const { clock, changes } = await userWith({
+      ...CANCELLED,
+      expiresAt: isoDate(START + 40 * DAY),
+    });
 
     await clock.advance(41 * DAY);
 

@@ -1,8 +1,10 @@
 import { action, makeObservable, observableRef, runInAction } from 'mobx';
 import type { PurchaseProvider, RestoreResult } from '../platform/PurchaseProvider';
+import type { EntitlementStore } from './EntitlementStore';
 import { parseCode } from './purchaseCode';
 
-export type RestoreProblem = Exclude<RestoreResult, 'restored' | 'noCode'> | 'unavailable';
+type Result = RestoreResult | 'unavailable';
+export type RestoreProblem = Exclude<Result, 'restored' | 'noCode'>;
 
 type State =
   | { kind: 'tryingKeptCode' | 'needsCode' | 'tryingTypedCode' | 'restored' }
@@ -14,7 +16,10 @@ export class RestoreStore {
   state: State = { kind: 'tryingKeptCode' };
   private latestAttempt = 0;
 
-  constructor(private readonly provider: PurchaseProvider) {
+  constructor(
+    private readonly provider: PurchaseProvider,
+    private readonly entitlement: EntitlementStore,
+  ) {
     makeObservable(this, { state: observableRef, tryKeptCode: action, tryTypedCode: action });
   }
 
@@ -36,13 +41,27 @@ export class RestoreStore {
     const thisAttempt = ++this.latestAttempt;
     const result = await this.provider.restore(code).catch(() => 'unavailable' as const);
     if (thisAttempt !== this.latestAttempt) return;
-    runInAction(() => (this.state = stateAfter(result, code !== undefined)));
+    const state = code === undefined ? this.afterKeptCode(result) : afterTypedCode(result);
+    runInAction(() => (this.state = state));
+  }
+
+  private afterKeptCode(result: Result): State {
+    const { isPro, current } = this.entitlement;
+    const onlyAtCheckout = !isPro && current.payment === 'atCheckout';
+    switch (result) {
+      case 'restored':
+        return { kind: onlyAtCheckout ? 'needsCode' : 'restored' };
+      case 'noCode':
+      case 'unknownCode':
+      case 'ended':
+        return { kind: 'needsCode' };
+      default:
+        return { kind: 'keptCodeFailed', problem: result };
+    }
   }
 }
 
-function stateAfter(result: RestoreResult | 'unavailable', wasTyped: boolean): State {
+function afterTypedCode(result: Result): State {
   if (result === 'restored') return { kind: 'restored' };
-  const keptCodeIsNoUse = !wasTyped && (result === 'unknownCode' || result === 'ended');
-  if (result === 'noCode' || keptCodeIsNoUse) return { kind: 'needsCode' };
-  return { kind: wasTyped ? 'typedCodeFailed' : 'keptCodeFailed', problem: result };
+  return result === 'noCode' ? { kind: 'needsCode' } : { kind: 'typedCodeFailed', problem: result };
 }

@@ -16,7 +16,7 @@ export function createPro(deps: EntitlementDependencies): Pro {
   return {
     entitlement,
     purchase: new PurchaseStore(deps.purchases, entitlement),
-    restore: new RestoreStore(deps.purchases),
+    restore: new RestoreStore(deps.purchases, entitlement),
     load: () => entitlement.load(),
     dispose: () => entitlement.dispose(),
   };

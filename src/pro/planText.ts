@@ -32,9 +32,9 @@ export function buyLabel({ id, price, trialDays }: Product): string {
 export function terms({ id, price, trialDays }: Product, { subscription }: Entitlement): string {
   const cost = `${price} ${PERIODS[id]}`;
   if (trialDays > 0) {
-    return `Free for ${trialDays} days, then ${cost} until you cancel. Cancel in Settings during the trial and pay nothing.`;
+    return `Free for ${trialDays} days, then ${cost} until you cancel. Cancel in this app during the trial and pay nothing.`;
   }
-  if (id !== 'lifetime') return `Renews at ${cost} until you cancel in Settings.`;
+  if (id !== 'lifetime') return `Renews at ${cost} until you cancel in this app.`;
   return subscription === 'renewing'
     ? `Pay ${cost}. Your subscription then stops renewing.`
     : `Pay ${cost}. Nothing renews.`;

@@ -139,3 +139,11 @@ test('the refund of one month does not touch the next', async () => {
 
   expect((await afterEvents(code)).source).toBe('monthly');
 });
+
+test('a declined card leaves the user at the checkout, without Pro', async () => {
+  const { code, order } = await store.checkOut('monthly');
+
+  order.cardIsDeclined();
+
+  expect(await afterEvents(code)).toMatchObject({ source: 'none', payment: 'atCheckout' });
+});

@@ -74,6 +74,15 @@ test('a renewal whose events never come is found at expiry', async () => {
   expect((await store.entitlement(code)).expiresAt).toBe(order.expiresAt);
 });
 
+test('a cancellation whose event never comes is found on the return from the portal', async () => {
+  const { code, order } = await store.buy('monthly');
+  await store.server.post('/portal', { code });
+
+  order.cancel();
+
+  expect((await store.entitlement(code)).subscription).toBe('ending');
+});
+
 test('a refund whose event never comes is found a day later', async () => {
   const { code, order } = await store.buy('lifetime');
   order.refund();

@@ -8,13 +8,18 @@ import { Text } from '../../ui/Text';
 import { SPACE } from '../../ui/theme';
 import { BENEFITS } from './benefits';
 
-export function BenefitsPanel({ feature }: { feature?: ProFeature }): ReactElement {
+interface Props {
+  feature?: ProFeature;
+  isSubscriber: boolean;
+}
+
+export function BenefitsPanel({ feature, isSubscriber }: Props): ReactElement {
   const wanted = feature && BENEFITS[feature];
   return (
     <GlowPanel>
       <View style={styles.line}>
         <Text variant="title" role="heading" style={styles.words}>
-          {wanted?.headline ?? 'Do more'} with Pro
+          {isSubscriber ? 'Keep Pro for good' : `${wanted?.headline ?? 'Do more'} with Pro`}
         </Text>
         <Lantern size={64} />
       </View>

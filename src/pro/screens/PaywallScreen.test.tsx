@@ -1,7 +1,7 @@
 import { act } from '@testing-library/react-native';
 import { FakePurchases } from '../../../test/fakes/FakePurchases';
 import { launchApp } from '../../../test/launchApp';
-import { onScreen, see, tap, tapBarButton } from '../../../test/user';
+import { onScreen, openTab, see, tap, tapBarButton } from '../../../test/user';
 
 const TRIAL = 'Start 7-day free trial';
 
@@ -107,4 +107,13 @@ test('a store that fails on the return from the browser says so', async () => {
   await comeBack();
 
   expect(await see('Store unavailable, try again')).toBeOnTheScreen();
+});
+
+test('the paywall starts with the feature that led there', async () => {
+  await launchApp();
+  await openTab('Hosts');
+
+  await tap('See Pro plans');
+
+  expect(await see('Open a terminal with Pro')).toBeOnTheScreen();
 });

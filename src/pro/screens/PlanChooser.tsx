@@ -34,7 +34,7 @@ export const PlanChooser = observer(function PlanChooser({ pro, feature }: Props
   return (
     <Screen footer={<BuyFooter pro={pro} product={chosen} />}>
       <WhyProIsOff pro={pro} />
-      <BenefitsPanel feature={feature} />
+      <BenefitsPanel feature={feature} isSubscriber={pro.entitlement.isPro} />
       <View role="radiogroup" aria-label="Plan" style={styles.plans}>
         {offers.map(offer => (
           <PlanCard

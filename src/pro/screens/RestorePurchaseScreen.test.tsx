@@ -60,3 +60,12 @@ test('an unavailable store is not mistaken for a missing purchase', async () => 
 
   expect(await see('Store unavailable, try again')).toBeOnTheScreen();
 });
+
+test('a checkout that was left open does not stand in the way of a code', async () => {
+  const { app, platform } = await launchApp();
+  platform.purchases.record({ payment: 'atCheckout' });
+
+  await restoreWith(LIFETIME_CODE);
+
+  expect(app.pro.entitlement.isPro).toBe(true);
+});

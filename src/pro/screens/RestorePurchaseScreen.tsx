@@ -2,6 +2,7 @@ import ClipboardPaste from 'lucide-react-native/icons/clipboard-paste';
 import Search from 'lucide-react-native/icons/search';
 import { observer } from 'mobx-react-lite';
 import { useLayoutEffect, useState } from 'react';
+import { StyleSheet } from 'react-native';
 import { Button } from '../../ui/Button';
 import { EmptyState } from '../../ui/EmptyState';
 import { Field } from '../../ui/Field';
@@ -62,6 +63,7 @@ const CodeForm = observer(function CodeForm({ restore }: { restore: RestoreStore
         mono
         multiline
         returnKeyType="done"
+        style={styles.twoLines}
         submitBehavior="blurAndSubmit"
         trailing={<IconButton icon={ClipboardPaste} label="Paste" onPress={paste} />}
       />
@@ -72,4 +74,8 @@ const CodeForm = observer(function CodeForm({ restore }: { restore: RestoreStore
       </Text>
     </Screen>
   );
+});
+
+const styles = StyleSheet.create({
+  twoLines: { minHeight: 64, textAlignVertical: 'top' },
 });

@@ -33,6 +33,12 @@ export class Order {
     return this;
   }
 
+  /** The checkout stays open for another try. */
+  cardIsDeclined() {
+    this.subscribe();
+    this.subscription.status = 'incomplete';
+  }
+
   startBankDebit() {
     const { session } = this;
     if (session.status !== 'open') throw new Error(`The checkout is ${session.status}.`);
@@ -132,6 +138,7 @@ export class Order {
       cancel_at_period_end: false,
       items: { data: [item] },
     });
+    this.session.subscription = this.subscription.id;
     this.addInvoice('subscription_create', trialDays ? 'paid' : 'draft');
   }
 

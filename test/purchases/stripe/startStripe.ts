@@ -94,7 +94,9 @@ function billingRoutes(api, ledger) {
   api.delete('/v1/subscriptions/:id', async ({ params }) =>
     Object.assign(ledger.get(params.id), { status: 'canceled' }),
   );
-  api.get('/v1/charges', async ({ query: { customer } }) => list(ledger.all('charge', { customer })));
+  api.get('/v1/charges', async ({ query: { customer } }) =>
+    list(ledger.all('charge', { customer })),
+  );
   api.get('/v1/charges/:id', async ({ params }) => ledger.get(params.id));
   api.get('/v1/disputes', async ({ query: { charge } }) => list(ledger.all('dispute', { charge })));
   api.post('/v1/billing_portal/sessions', async ({ body }) => ({
