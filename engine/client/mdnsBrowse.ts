@@ -1,6 +1,6 @@
 import type { MdnsBrowse, MdnsService } from './Engine';
 import type { BrowseRequest } from './generated/messages';
-import type { Send } from './send';
+import { ignoreClosed, type Send } from './send';
 
 export async function startBrowse(
   send: Send,
@@ -26,7 +26,7 @@ export async function startBrowse(
   return {
     stop() {
       isStopped = true;
-      return send({ op: 'mdnsStop', id });
+      return send({ op: 'mdnsStop', id }).catch(ignoreClosed);
     },
   };
 }

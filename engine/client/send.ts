@@ -18,3 +18,8 @@ export function sendThrough(call: Call): Send {
     return (response.ok ?? undefined) as Answer;
   };
 }
+
+/** For a request to close something, which has its wish if a reset or a stop came first. */
+export function ignoreClosed(error: unknown): void {
+  if (!(error instanceof EngineError && error.kind === 'closed')) throw error;
+}

@@ -1,7 +1,7 @@
 import pLimit from 'p-limit';
 import type { AuthResult, SshConnection } from './Engine';
 import type { AuthStep, SshAction } from './generated/messages';
-import type { Send } from './send';
+import { ignoreClosed, type Send } from './send';
 
 export function sshConnection(send: Send, id: number): SshConnection {
   const act = <Answer = void>(action: SshAction) => send<Answer>({ op: 'ssh', id, action });
@@ -23,6 +23,6 @@ export function sshConnection(send: Send, id: number): SshConnection {
     write: data => inWriteOrder(() => act({ kind: 'write', data })),
     resize: (cols, rows) => inResizeOrder(() => act({ kind: 'resize', cols, rows })),
     checkAlive: timeoutMs => act({ kind: 'checkAlive', timeoutMs }),
-    close: () => send({ op: 'sshClose', id }),
+    close: () => send({ op: 'sshClose', id }).catch(ignoreClosed),
   };
 }

@@ -35,6 +35,23 @@ impl<T> Table<T> {
             let (value, removed) = entries.get(&id)?;
             (value.clone(), removed.token().clone())
         };
-        removed.run_until_cancelled(work(value)).await
+        // Work may fail because of the removal, before it has seen the removal itself.
+        let outcome = removed.run_until_cancelled(work(value)).await;
+        outcome.filter(|_| !removed.is_cancelled())
+    }
+}
+
+#[cfg(test)]
+mod tests {
+    use super::*;
+
+    #[tokio::test]
+    async fn work_that_ends_after_its_entry_was_removed_gives_nothing() {
+        let table = Table::default();
+        table.insert(1, "connection");
+
+        let outcome = table.with(1, |_| async { table.remove(1) }).await;
+
+        assert_eq!(outcome, None);
     }
 }

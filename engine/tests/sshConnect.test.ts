@@ -104,3 +104,12 @@ test('a connection from before a reset does not stand for a new one', async () =
 
   await expect(before.connection.authNone('pi')).rejects.toMatchObject({ kind: 'closed' });
 });
+
+test('closing a connection whose engine has stopped is no error', async () => {
+  const other = startEngine();
+  const { connection } = await other.engine.sshConnect((await serveSsh()).options);
+
+  await other.stop();
+
+  await expect(connection.close()).resolves.toBeUndefined();
+});
