@@ -1,10 +1,10 @@
 import { z } from 'zod';
 import { oneLine } from '../net/networkText';
+import { parsedBy } from '../net/parsedBy';
 import { parsePort } from '../net/typedHost';
 import { parseTarget } from '../net/typedTarget';
 import { tidy } from '../net/typedText';
 import type { Host } from './Host';
-import { parsedBy } from './parsedBy';
 import type { SshKey } from './SshKey';
 
 const SSH_PORT = 22;

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { parsedBy } from './parsedBy';
+import { parsedBy } from '../net/parsedBy';
 import { parsePastedKey } from './pastedKey';
 
 export const keyFormSchema = z.object({

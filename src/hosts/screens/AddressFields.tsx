@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { parseTarget } from '../../net/typedTarget';
+import { FormField } from '../../ui/FormField';
 import { SPACE } from '../../ui/theme';
-import { FormField } from './FormField';
 import { AS_TYPED, type HostForm } from './useHostForm';
 
 /** Moves a username or a port that was entered with the host to its own field. */

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import { useController } from 'react-hook-form';
+import { FormField } from '../../ui/FormField';
 import { Row } from '../../ui/Row';
 import { Section } from '../../ui/Section';
 import { ToggleRow } from '../../ui/ToggleRow';
-import { FormField } from './FormField';
 import type { HostForm } from './useHostForm';
 
 interface Props {

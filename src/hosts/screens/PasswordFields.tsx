@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 import { Button } from '../../ui/Button';
-import { FormField } from './FormField';
+import { FormField } from '../../ui/FormField';
 import { AS_TYPED, type HostForm } from './useHostForm';
 
 export function PasswordFields({ form }: { form: HostForm }): ReactElement {

@@ -1,9 +1,9 @@
 import { useState, type ReactElement } from 'react';
-import { SecretField } from '../../hosts/screens/SecretField';
 import { Button } from '../../ui/Button';
 import { ButtonRow } from '../../ui/ButtonRow';
 import { Field } from '../../ui/Field';
 import { Notice } from '../../ui/Notice';
+import { SecretField } from '../../ui/SecretField';
 import { AUTHENTICATION_FAILED } from '../failures';
 import type { PromptsQuestion } from '../Question';
 import { ServerMessage } from './ServerMessage';

@@ -1,8 +1,8 @@
 import Eye from 'lucide-react-native/icons/eye';
 import EyeOff from 'lucide-react-native/icons/eye-off';
 import { useState, type ComponentProps, type ReactElement } from 'react';
-import { Field } from '../../ui/Field';
-import { IconButton } from '../../ui/IconButton';
+import { Field } from './Field';
+import { IconButton } from './IconButton';
 
 /** A field whose text is hidden until the user asks to see it. */
 export function SecretField(props: ComponentProps<typeof Field>): ReactElement {

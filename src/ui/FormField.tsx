@@ -5,7 +5,7 @@ import {
   type FieldPathByValue,
   type FieldValues,
 } from 'react-hook-form';
-import { Field } from '../../ui/Field';
+import { Field } from './Field';
 import { SecretField } from './SecretField';
 
 interface Props<Fields extends FieldValues, Draft> extends ComponentProps<typeof Field> {

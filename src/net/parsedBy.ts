@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import type { Parsed } from '../net/Parsed';
+import type { Parsed } from './Parsed';
 
 /** A form's text field whose value and error come from `parse`. */
 export function parsedBy<T>(parse: (typed: string) => Parsed<T>): z.ZodType<T, string> {
