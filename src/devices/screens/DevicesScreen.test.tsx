@@ -18,17 +18,21 @@ test('a row gives the name, address, type, model, port count and presence', asyn
   );
 });
 
-test('a finding redraws no row but its own', async () => {
-  const home = await launchHome({ '192.168.1.200': { echo: false }, '192.168.1.250': PI });
+test('a finding redraws neither the row above it nor the one below', async () => {
+  const home = await launchHome({
+    '192.168.1.200': { echo: false },
+    '192.168.1.250': PI,
+    '192.168.1.251': {},
+  });
   await tap('Scan');
   await home.wait(2);
   const drawings = () => ['This phone', 'pi-lab'].map(name => onScreen().getByText(name).props);
   const before = drawings();
-  expect(deviceRows()).toHaveLength(2);
+  expect(deviceRows()).toHaveLength(3);
 
   await home.wait(0.8);
 
-  expect(deviceRows()).toHaveLength(3);
+  expect(deviceRows()).toHaveLength(4);
   drawings().forEach((props, index) => expect(props).toBe(before[index]));
 });
 
