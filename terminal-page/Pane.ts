@@ -5,13 +5,12 @@ import { encode, toUint8Array } from 'js-base64';
 import { addBox } from './elements';
 import { Keyboard } from './keys/Keyboard';
 import type { StickyModifiers } from './keys/StickyModifiers';
-import { FONT_FAMILY, THEME } from './look';
+import { FONT_FAMILY, SCROLLBACK_LINES, THEME } from './look';
 import type { PageView, PaneEvent, Past } from './messages';
 import { CLIPBOARD_OSC, offeredText } from './remoteClipboard';
 import { Snapshots } from './Snapshots';
 import { handleTouch } from './touch/handleTouch';
 
-const SCROLLBACK_LINES = 5000;
 const MIN_FONT_SIZE = 7;
 const MAX_FONT_SIZE = 32;
 

@@ -2,6 +2,7 @@ import type { ITheme } from '@xterm/xterm';
 import { DARK } from '../src/ui/colors';
 
 export const FONT_FAMILY = 'Menlo, monospace';
+export const SCROLLBACK_LINES = 5000;
 
 export const THEME: ITheme = {
   background: DARK.ground,

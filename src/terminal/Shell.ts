@@ -63,7 +63,7 @@ export class Shell {
 
   close(): void {
     this.closed = true;
-    void this.connection.close();
+    this.connection.close().catch(leaveToReader);
   }
 
   private end(end: ShellEnd): void {

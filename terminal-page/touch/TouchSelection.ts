@@ -8,6 +8,7 @@ import { wordAt, type Word } from './wordAt';
 /** The menu's height with its margin. */
 const MENU_ROOM_PX = 54;
 const HANDLE_ROOM_PX = 44;
+const HANDLE_RADIUS_PX = 9;
 
 /** Selection by finger: two handles and a menu around xterm.js's own selection. */
 export class TouchSelection {
@@ -120,11 +121,16 @@ export class TouchSelection {
     if (!span) return;
     const first = this.grid.rectOf(span.start);
     const last = this.grid.rectOf(span.end - 1);
-    this.startHandle.style.cssText = `left: ${first.left}px; top: ${first.bottom}px`;
-    this.endHandle.style.cssText = `left: ${last.right}px; top: ${last.bottom}px`;
+    placeHandle(this.startHandle, first.left, first.bottom);
+    placeHandle(this.endHandle, last.right, last.bottom);
     this.menu.style.top = `${menuTop(first.top, last.bottom, this.box.clientHeight)}px`;
     this.openButton.hidden = this.anchor.url === undefined;
   }
+}
+
+function placeHandle(handle: HTMLElement, x: number, y: number): void {
+  handle.style.left = `${Math.max(x, HANDLE_RADIUS_PX)}px`;
+  handle.style.top = `${y}px`;
 }
 
 /** Above the selection, or else below its handles, or else in the middle of the pane. */

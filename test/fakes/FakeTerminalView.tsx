@@ -1,21 +1,16 @@
 import { useEffect, useEffectEvent, useImperativeHandle } from 'react';
+import { FakePage } from './FakePage';
 
-const NO_PAGE = { load() {}, post() {}, focus() {} };
-
-/** Stands in for the WebView. It shows nothing, unless a test gives it a `ChromiumPage`. */
+/** Stands in for the WebView. To run the real page, a test sets `page` to a `ChromiumPage`. */
 export class FakeTerminalView {
-  page = NO_PAGE;
-  mounts = 0;
+  page = new FakePage();
 
-  Component = props => <View fake={this} {...props} />;
+  Component = props => <PageHolder page={this.page} {...props} />;
 }
 
-function View({ fake, ref, ...props }) {
-  useImperativeHandle(ref, () => fake.page, [fake]);
-  const load = useEffectEvent(() => fake.page.load(props));
-  useEffect(() => {
-    fake.mounts++;
-    load();
-  }, [fake]);
+function PageHolder({ page, ref, ...props }) {
+  useImperativeHandle(ref, () => page, [page]);
+  const load = useEffectEvent(() => void page.load(props));
+  useEffect(() => load(), []);
   return null;
 }

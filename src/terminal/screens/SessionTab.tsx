@@ -69,7 +69,7 @@ export const SessionTab = observer(function SessionTab({ sessions, session, onLa
 });
 
 const styles = StyleSheet.create({
-  tab: { borderRadius: RADIUS.pill, flexDirection: 'row', maxWidth: 220 },
+  tab: { borderRadius: RADIUS.pill, flexDirection: 'row', maxWidth: 188 },
   title: {
     alignItems: 'center',
     flexDirection: 'row',

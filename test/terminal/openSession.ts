@@ -1,9 +1,4 @@
 import { when } from 'mobx';
-import { addHost } from '../addHost';
-
-export function addTrustedHost(app, { fingerprint, ...fields }) {
-  return addHost(app, { ...fields, trustedKey: { algorithm: 'ssh-ed25519', fingerprint } });
-}
 
 /** Connects, and gives the session once its shell is open. */
 export async function openSession({ terminal }, hostId) {
