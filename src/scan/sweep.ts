@@ -6,19 +6,19 @@ export const PROBE_TIMEOUT_MS = 400;
 /** Each of these hosts has all of its connections tried together. */
 export const HOSTS_AT_ONCE = 32;
 
-export const QUICK_ECHO_MS = 100;
+export const QUICK_ECHO_MS = 60;
 /**
  * One wait for each echo that a silent address gets. The first is short, so that a lost packet
  * costs little. The others outlast a dozing radio and the system's two repeats of an ARP request.
  */
-export const ECHO_TIMEOUTS_MS = [QUICK_ECHO_MS, 1000, 1000];
+export const ECHO_TIMEOUTS_MS = [QUICK_ECHO_MS, 500, 1500];
 
 /** The question is repeated after a second, and a device may take half a second to answer it. */
 export const MDNS_LISTEN_MS = 2000;
 
 // Each new address costs a broadcast, and Wi-Fi drops long bursts of those.
 const BURST_SIZE = 32;
-const BURST_GAP_MS = 15;
+const BURST_GAP_MS = 10;
 
 // Android's neighbour table has 1,024 entries, and an empty address keeps one for three seconds.
 // That is less than two turns of echoes, so at most twice this many entries are in use.

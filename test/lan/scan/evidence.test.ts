@@ -1,0 +1,76 @@
+import { openPortsOf } from '../../scan/recordScans';
+import { lanWith, startScanner, stopAll } from './scanLab';
+
+const SILENT = { otherPorts: 'drop', ping: false };
+const PING_ONLY = { ip: '192.168.1.60', otherPorts: 'drop' };
+
+afterEach(stopAll);
+
+test('a host that answers only ping is listed, with no open port', async () => {
+  await lanWith([PING_ONLY]);
+  const scanner = await startScanner();
+
+  const { found } = await scanner.discover();
+
+  expect(openPortsOf(found[PING_ONLY.ip])).toEqual([]);
+});
+
+test('a host that answers only ping is present in a monitoring round', async () => {
+  await lanWith([PING_ONLY]);
+  const scanner = await startScanner();
+
+  const { answered } = await scanner.checkPresence({ devices: [{ ip: PING_ONLY.ip }] });
+
+  expect(answered).toEqual({ [PING_ONLY.ip]: true });
+});
+
+test('a lone host that only refuses is listed', async () => {
+  await lanWith([{ ip: '192.168.1.30', ...SILENT, refusedPorts: [80, 443] }]);
+  const scanner = await startScanner();
+
+  const { listed } = await scanner.discover();
+
+  expect(listed).toEqual(['192.168.1.30']);
+});
+
+test('an address that answers only ARP, as behind a Wi-Fi extender, is not listed', async () => {
+  const extender = { ip: '192.168.1.2', aliases: ['192.168.1.70', '192.168.1.71'] };
+  await lanWith([extender, { ip: '192.168.1.72', ...SILENT }]);
+  const scanner = await startScanner();
+
+  const { listed } = await scanner.discover();
+
+  expect(listed).toEqual([extender.ip, ...extender.aliases]);
+});
+
+describe.each([
+  ['resets', { refusedPorts: [80, 443] }, ['443/closed', '80/closed']],
+  ['accepts', { tcp: [443] }, ['443/open']],
+])('where a firewall %s connections for every empty address', (_, middlebox, middleboxAnswers) => {
+  const HOSTS = [
+    { ip: '192.168.1.1', ...SILENT, tcp: [80] },
+    { ip: '192.168.1.10', ...SILENT, tcp: [22], refusedPorts: [80, 443] },
+    { ip: '192.168.1.30', otherPorts: 'drop', refusedPorts: [80, 443] },
+  ];
+  let scanner;
+
+  beforeEach(async () => {
+    const { lan } = await lanWith(HOSTS);
+    await lan.addMiddlebox(middlebox);
+    scanner = await startScanner();
+  });
+
+  test("only the real hosts are ever listed, and the firewall's answers are named", async () => {
+    const scan = await scanner.discover();
+
+    expect(scan).toMatchObject({ listed: HOSTS.map(({ ip }) => ip), result: { middleboxAnswers } });
+  });
+
+  test('a device that has gone misses its monitoring round', async () => {
+    const devices = [{ ip: '192.168.1.99', openPorts: [443] }];
+
+    const { answered } = await scanner.checkPresence({ devices, middleboxAnswers });
+
+    expect(answered).toEqual({ '192.168.1.99': false });
+  });
+});
