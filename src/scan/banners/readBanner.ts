@@ -1,4 +1,4 @@
-import type { BannerOptions } from 'lanterm-engine/client/Engine';
+import type { BannerOptions, Banner as RawBanner } from 'lanterm-engine/client/Engine';
 import type { ErrorKind } from 'lanterm-engine/client/EngineError';
 import { isHttpPort, isTlsPort } from '../../net/ports/portRoles';
 import { hostAndPort } from '../../net/typedTarget';
@@ -31,31 +31,33 @@ export interface BannerTarget {
 }
 
 export async function readBanner(run: Run, target: BannerTarget): Promise<BannerResult> {
-  const deadline = run.uptimeMs() + TIMEOUT_MS;
   const options = { ...requestFor(target), maxBytes: MAX_BYTES, timeoutMs: TIMEOUT_MS };
-  const result = await read(run, target, options);
-  const timeLeftMs = Math.floor(deadline - run.uptimeMs());
-  if (result.status !== 'tlsFailed' || timeLeftMs <= 0) return result;
+  let startedAtMs = 0;
+  const read = (changes?: Partial<BannerOptions>) =>
+    run.call(engine => {
+      // Any wait for a free socket is over by now, and is not the server's time.
+      startedAtMs = run.uptimeMs();
+      return engine.readBanner(target.ip, target.port, { ...options, ...changes });
+    });
+
+  const result = await read().then(resultOf, resultOfError);
+  const timeoutMs = Math.floor(startedAtMs + TIMEOUT_MS - run.uptimeMs());
+  if (result.status !== 'tlsFailed' || timeoutMs <= 0) return result;
 
   // Home labs also run plain HTTP or SSH on ports that usually speak TLS.
-  const plain = await read(run, target, { ...options, tls: false, timeoutMs: timeLeftMs });
+  const plain = await read({ tls: false, timeoutMs }).then(resultOf, resultOfError);
   return plain.status === 'read' ? plain : result;
 }
 
-async function read(
-  run: Run,
-  { ip, port }: BannerTarget,
-  options: BannerOptions,
-): Promise<BannerResult> {
-  try {
-    const raw = await run.call(engine => engine.readBanner(ip, port, options));
-    if (raw.data === '' && !raw.certificate) return { status: 'silent' };
-    return { status: 'read', banner: parseBanner(raw) };
-  } catch (error) {
-    const result = RESULTS_OF_ERRORS[errorKind(error)];
-    if (!result) throw error;
-    return result;
-  }
+function resultOf(raw: RawBanner): BannerResult {
+  if (raw.data === '' && !raw.certificate) return { status: 'silent' };
+  return { status: 'read', banner: parseBanner(raw) };
+}
+
+function resultOfError(error: unknown): BannerResult {
+  const result = RESULTS_OF_ERRORS[errorKind(error)];
+  if (!result) throw error;
+  return result;
 }
 
 /** Only HTTP and TLS ports are written to, and no printer port is either. */

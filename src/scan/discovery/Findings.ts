@@ -34,7 +34,9 @@ export class Findings {
 
 /** Some programs announce a host name of their own, and the choice must not vary between scans. */
 function usualHostname(services: MdnsService[]): string | undefined {
-  const names = services.flatMap(service => service.hostname ?? []);
-  const uses = (name: string) => names.filter(each => each === name).length;
-  return [...names].sort((a, b) => uses(b) - uses(a) || (a < b ? -1 : 1))[0];
+  const uses = new Map<string, number>();
+  const names = services.flatMap(service => service.hostname ?? []).sort();
+  names.forEach(name => uses.set(name, (uses.get(name) ?? 0) + 1));
+  const most = Math.max(...uses.values());
+  return names.find(name => uses.get(name) === most);
 }

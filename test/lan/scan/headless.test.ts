@@ -46,7 +46,7 @@ test('without --json a table is printed', async () => {
 test("with a host and ports, that host's open ports are printed", async () => {
   await lanWith([{ ip, tcp: [22, 9731] }]);
 
-  const report = await headlessJson('--host', ip, '--ports', '1-10000');
+  const report = await headlessJson(['--host', ip, '--ports', '1-10000']);
 
   expect(report).toEqual({ tookMs: expect.any(Number), openPorts: [22, 9731] });
 });

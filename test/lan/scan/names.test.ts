@@ -14,8 +14,8 @@ function routerAnsweringFor(address) {
 
 test("a host's own name and the router's older one are kept apart", async () => {
   const router = { ip: ROUTER, dns: { hosts: { 'raspberrypi.lan': ip } } };
-  await lanWith([router, { ip, mdns: { hostname: 'garage' } }], { dns: ROUTER });
-  const scanner = await startScanner();
+  await lanWith([router, { ip, mdns: { hostname: 'garage' } }]);
+  const scanner = await startScanner({ dnsServers: [ROUTER] });
 
   const { found } = await scanner.discover();
 
@@ -23,8 +23,8 @@ test("a host's own name and the router's older one are kept apart", async () => 
 });
 
 test('a scan completes although the DNS server is dead', async () => {
-  await lanWith([{ ip }], { dns: ROUTER });
-  const scanner = await startScanner();
+  await lanWith([{ ip }]);
+  const scanner = await startScanner({ dnsServers: [ROUTER] });
 
   const scan = await scanner.discover();
 
@@ -42,7 +42,7 @@ test('service names keep their dots and their script', async () => {
   expect(found[ip].services.map(({ name }) => name).sort()).toEqual(names);
 });
 
-test('a service that a repeater passes on from another subnet is nobody’s here', async () => {
+test('a service that a repeater passes on from another subnet belongs to no device', async () => {
   const { lan } = await lanWith([routerAnsweringFor('10.10.10.106')]);
   const sentThere = await lan.phone.countSent('ip daddr 10.10.10.106');
   const scanner = await startScanner();

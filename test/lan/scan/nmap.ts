@@ -1,7 +1,7 @@
 import { run } from '../harness/run';
 
 /** The state that nmap gives each port, as lists of port numbers. */
-export async function nmapPorts(ip: string, ports: readonly number[] | string) {
+export async function nmapPorts(ip: string, ports: readonly number[]) {
   const flags = ['--unprivileged', '-sT', '-Pn', '-T5', '-n', '-oX', '-'];
   const report = await run('nmap', ...flags, '-p', String(ports), ip);
   const withState = state =>

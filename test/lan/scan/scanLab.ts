@@ -27,12 +27,20 @@ export async function lanWith(hostSpecs, spec: LanSpec = {}) {
 }
 
 /** The real engine on a phone that has these interfaces. */
-export async function startScanner({ kinds = { lab0: 'wifi' }, descriptors = 0 } = {}) {
+export async function startScanner({
+  kinds = { lab0: 'wifi' },
+  dnsServers = [],
+  descriptors = 0,
+} = {}) {
   const commandPrefix = descriptors ? ['prlimit', `--nofile=${descriptors}`] : [];
   const { engine, pid, stop } = startEngine({ commandPrefix });
   started.push({ stop });
 
-  const interfaces = Object.entries(kinds).map(([name, kind]) => ({ ...hostNetwork(name), kind }));
+  const interfaces = Object.entries(kinds).map(([name, kind]) => ({
+    ...hostNetwork(name),
+    kind,
+    dnsServers,
+  }));
   const deps = fakePlatform({ engine, networkStatus: new FakeNetworkStatus(interfaces) });
   const network = new NetworkStore(deps);
   await network.refresh();

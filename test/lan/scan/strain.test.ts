@@ -7,12 +7,14 @@ import { lanWith, startScanner, stopAll } from './scanLab';
 const ip = '192.168.1.10';
 const FIREWALLED = { ip, tcp: [22, 8080], otherPorts: 'drop' };
 
+// Both are long enough to be caught in the middle.
+const WIDE_LAN = { phone: '192.168.1.23/22' };
 const SCANS = [
   ['discovery', async (scanner, signal) => (await scanner.discover({ signal })).result],
   [
     'a port scan',
     async (scanner, signal) =>
-      (await scanner.scanPorts({ ip, ports: portRange(1, 10_000), signal })).outcome,
+      (await scanner.scanPorts({ ip, ports: portRange(1, 65_535), signal })).outcome,
   ],
 ];
 
@@ -41,7 +43,7 @@ test('a port scan with about 20 sockets finds exactly the open ports', async () 
 });
 
 test.each(SCANS)('Stop during %s leaves no socket open', async (_, scan) => {
-  await lanWith([FIREWALLED]);
+  await lanWith([FIREWALLED], WIDE_LAN);
   const scanner = await startScanner();
   const idle = scanner.descriptorsInUse();
   const stop = new AbortController();
@@ -55,7 +57,7 @@ test.each(SCANS)('Stop during %s leaves no socket open', async (_, scan) => {
 });
 
 test.each(SCANS)('a link that goes down during %s fails it with that cause', async (_, scan) => {
-  const { lan } = await lanWith([FIREWALLED]);
+  const { lan } = await lanWith([FIREWALLED], WIDE_LAN);
   const scanner = await startScanner();
   const outcome = scan(scanner, new AbortController().signal);
   await waitUntilBusy(scanner);
