@@ -1,15 +1,33 @@
 import type { Engine } from 'lanterm-engine/client/Engine';
+import { EngineError, type ErrorKind } from 'lanterm-engine/client/EngineError';
 import { isIpAddress } from './typedTarget';
 
 const LOOKUP_TIMEOUT_MS = 5000;
+const NAME_ERRORS: ErrorKind[] = ['noSuchName', 'noAnswer', 'invalidRequest'];
 
-/** The addresses of a host, IPv4 first. A name that cannot be looked up has none. */
+/**
+ * The addresses of a host, IPv4 first. A name that cannot be looked up has none.
+ * It rejects only when the phone itself fails.
+ */
 export async function resolveHost(
   engine: Pick<Engine, 'resolveHost'>,
   host: string,
 ): Promise<string[]> {
   if (isIpAddress(host)) return [host];
-  const addresses = await engine.resolveHost(host, LOOKUP_TIMEOUT_MS).catch((): string[] => []);
-  const isIpv6 = (address: string): boolean => address.includes(':');
-  return [...addresses.filter(address => !isIpv6(address)), ...addresses.filter(isIpv6)];
+  try {
+    const addresses = await engine.resolveHost(host, LOOKUP_TIMEOUT_MS);
+    return [...addresses.filter(address => !isIpv6(address)), ...addresses.filter(isIpv6)];
+  } catch (error) {
+    if (error instanceof EngineError && NAME_ERRORS.includes(error.kind)) return [];
+    throw error;
+  }
+}
+
+export function isIpv6(address: string): boolean {
+  return address.includes(':');
+}
+
+/** Longer names, such as `files.office.local`, belong to an office's own DNS. */
+export function isMdnsName(host: string): boolean {
+  return /^[^.]+\.local$/.test(host);
 }

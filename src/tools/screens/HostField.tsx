@@ -1,0 +1,74 @@
+import X from 'lucide-react-native/icons/x';
+import { observer } from 'mobx-react-lite';
+import { useController, useFormContext } from 'react-hook-form';
+import { StyleSheet, View } from 'react-native';
+import { parseTarget } from '../../net/typedTarget';
+import { Chips } from '../../ui/Chips';
+import { Field } from '../../ui/Field';
+import { IconButton } from '../../ui/IconButton';
+import { SPACE } from '../../ui/theme';
+import { suggestionsFor } from '../suggestions';
+import type { ToolStores } from './ToolStores';
+
+interface Props {
+  devices: ToolStores['devices'];
+  label?: string;
+  placeholder?: string;
+  onSubmit(): void;
+  /** Takes a port that is entered with the host, as in a URL. */
+  onPort?(port: number): void;
+}
+
+/** The `host` of the form around it, with the known devices to choose from. */
+export const HostField = observer(function HostField(props: Props) {
+  const { devices, label = 'Host', placeholder = 'Address, name or URL', onSubmit, onPort } = props;
+  const { control } = useFormContext<{ host: string }>();
+  const { field, fieldState } = useController({ control, name: 'host' });
+  const choices = suggestionsFor(field.value, devices.suggestions);
+
+  function change(text: string): void {
+    field.onChange(text);
+    const target = parseTarget(text);
+    if (target.ok && target.value.port !== undefined) onPort?.(target.value.port);
+  }
+
+  function keepOnlyHost(): void {
+    const target = parseTarget(field.value);
+    if (target.ok) field.onChange(target.value.host);
+  }
+
+  return (
+    <View style={styles.group}>
+      <Field
+        ref={field.ref}
+        label={label}
+        placeholder={placeholder}
+        value={field.value}
+        error={fieldState.error?.message}
+        mono
+        returnKeyType="go"
+        onChangeText={change}
+        onEndEditing={keepOnlyHost}
+        onSubmitEditing={onSubmit}
+        trailing={
+          field.value !== '' && (
+            <IconButton label="Clear" icon={X} tone="muted" onPress={() => change('')} />
+          )
+        }
+      />
+      {choices.length > 0 && (
+        <Chips
+          label="Known devices"
+          choices={choices}
+          value={field.value}
+          onChange={change}
+          scrolls
+        />
+      )}
+    </View>
+  );
+});
+
+const styles = StyleSheet.create({
+  group: { gap: SPACE.xs },
+});

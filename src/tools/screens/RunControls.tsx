@@ -1,0 +1,79 @@
+import Play from 'lucide-react-native/icons/play';
+import Square from 'lucide-react-native/icons/square';
+import { observer } from 'mobx-react-lite';
+import type { ReactElement } from 'react';
+import { ActivityIndicator, StyleSheet } from 'react-native';
+import { Button } from '../../ui/Button';
+import { ButtonRow } from '../../ui/ButtonRow';
+import { CopyButton } from '../../ui/CopyButton';
+import { Notice } from '../../ui/Notice';
+import { PermissionNotice } from '../../ui/PermissionNotice';
+import { Text } from '../../ui/Text';
+import { SPACE, useColors } from '../../ui/theme';
+import type { Tool } from '../Tool';
+import { TOOL_FAILURE_TEXTS, type ToolFailure } from '../ToolError';
+
+const FAILURE_TITLES: Partial<Record<ToolFailure, string>> = {
+  networkDown: 'No connection.',
+  noWifi: 'Not on Wi-Fi.',
+  unknownHost: 'Host not found.',
+  needsPro: 'This scan needs Pro.',
+};
+
+interface Props {
+  tool: Pick<Tool<unknown, unknown>, 'state' | 'report' | 'isRunning' | 'stop'>;
+  /** The label of the button that starts the tool. */
+  action: string;
+  copyText: string | undefined;
+  onStart(): void;
+}
+
+/** Start or Stop, Copy, and word of a run that has no result to show for itself. */
+export const RunControls = observer(function RunControls(props: Props) {
+  const { tool, action, copyText, onStart } = props;
+  const colors = useColors();
+  const { state } = tool;
+  const failure = state.status === 'failed' ? state.cause : undefined;
+  return (
+    <>
+      <ButtonRow>
+        {tool.isRunning ? (
+          <Button label="Stop" icon={Square} onPress={() => tool.stop()} />
+        ) : (
+          <Button
+            kind={failure === 'notPermitted' ? 'secondary' : 'primary'}
+            label={action}
+            icon={Play}
+            onPress={onStart}
+          />
+        )}
+        {copyText !== undefined && <CopyButton text={copyText} />}
+      </ButtonRow>
+      {tool.isRunning && tool.report === undefined && (
+        <ActivityIndicator
+          aria-label="Working"
+          color={colors.accent}
+          size="large"
+          style={styles.wait}
+        />
+      )}
+      {state.status === 'stopped' && (
+        <Text variant="caption" tone="muted" role="status" style={styles.stopped}>
+          Stopped before the end.
+        </Text>
+      )}
+      {failure && <FailureNotice failure={failure} />}
+    </>
+  );
+});
+
+function FailureNotice({ failure }: { failure: ToolFailure }): ReactElement {
+  if (failure === 'notPermitted') return <PermissionNotice />;
+  const title = FAILURE_TITLES[failure] ?? 'That did not finish.';
+  return <Notice kind="error" title={title} detail={TOOL_FAILURE_TEXTS[failure]} />;
+}
+
+const styles = StyleSheet.create({
+  wait: { margin: SPACE.xl },
+  stopped: { textAlign: 'center' },
+});
