@@ -75,6 +75,14 @@ describe('the biometric lock', () => {
     expect(await savedPasswords(app)).toEqual(PASSWORDS);
   });
 
+  test('prompts even while there is no secret', async () => {
+    const { app, platform } = await loadApp();
+
+    await app.hosts.vault.unlock('Connect');
+
+    expect(platform.secrets.prompts).toEqual(['Connect']);
+  });
+
   test('raises no prompt at launch', async () => {
     const { platform, secrets } = await appWithPasswords();
 

@@ -97,8 +97,7 @@ export class Dialogue {
   end(): void {
     this.ended = true;
     this.interrupt?.();
-    // Closing fails only when the engine has gone, and the connection with it.
-    this.connections.forEach(connection => connection.close().catch(() => undefined));
+    this.connections.forEach(connection => void connection.close());
     this.connections.clear();
   }
 

@@ -4,10 +4,6 @@ import { startEngine } from '../../dev/engine/startEngine';
 export function withEngine() {
   let running;
   beforeAll(() => void (running = startEngine()));
-  afterAll(async () => {
-    // Lets the app that has just quit finish closing its connections.
-    await running.engine.reset();
-    await running.stop();
-  });
+  afterAll(() => running.stop());
   return () => running.engine;
 }
