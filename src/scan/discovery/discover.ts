@@ -60,7 +60,7 @@ class Discovery {
   ) {
     const network = { addressCount: addresses.size, gateway: options.link.gateway };
     this.findings = new Findings(options.onFinding);
-    this.ghosts = new GhostFilter(network, ip => this.onAnswer(ip));
+    this.ghosts = new GhostFilter(run, network, ip => this.onAnswer(ip));
     this.ports = new PortSweep(run, options.extraPorts, {
       onQuickProbe: (ip, port, state) => this.ghosts.record(ip, port, portAnswer(port, state)),
       onDevicePort: (ip, port, state) => this.onPort(ip, port, state),

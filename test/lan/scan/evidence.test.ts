@@ -74,3 +74,19 @@ describe.each([
     expect(answered).toEqual({ '192.168.1.99': false });
   });
 });
+
+test("a firewall behind Linux's proxy ARP, which answers late, adds no device", async () => {
+  const [router] = (await lanWith([{ ip: '192.168.1.1' }, { ip: '192.168.1.10' }])).hosts;
+  const rules = 'policy drop; tcp dport { 80, 443 } reject with tcp reset;';
+  await router.run(
+    'nft',
+    `table ip f { chain c { type filter hook forward priority 0; ${rules} }; }`,
+  );
+  await router.run('sysctl', '-w', 'net.ipv4.ip_forward=1', 'net.ipv4.conf.eth0.proxy_arp_pvlan=1');
+  const scanner = await startScanner();
+
+  const { listed, result } = await scanner.discover();
+
+  expect(listed).toEqual(['192.168.1.1', '192.168.1.10']);
+  expect(result.middleboxAnswers).toEqual(['443/closed', '80/closed']);
+});
