@@ -11,7 +11,7 @@ import { toolScreens } from '../tools/screens/toolScreens';
 import type { ScreenTable } from '../ui/ScreenTable';
 import type { App } from './createApp';
 
-export function screenTable(app: App, platform: Platform): Partial<ScreenTable<RouteName>> {
+export function screenTable(app: App, platform: Platform): ScreenTable<RouteName> {
   return {
     ...deviceScreens(app),
     ...toolScreens(app),
