@@ -6,8 +6,8 @@ import { ScannedHost } from './ScannedHost';
 
 // With a fifth of the round trips lost, five tries miss one open port in three thousand.
 const FRUITLESS_PASSES_IF_LOSSY = 4;
-// A few ports take no time to try again, so they get more tries.
-const MIN_FRUITLESS_MS = 250;
+// A short scan may be over before any loss shows, and more tries cost it little.
+const MIN_FRUITLESS_MS = 400;
 
 /** How much of a port's work counts as done after no, one, two… tries without an answer. */
 const PROGRESS_BY_TRIES = [0, 0.5, 0.9, 0.93, 0.96];
