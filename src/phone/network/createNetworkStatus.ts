@@ -1,11 +1,17 @@
 import type { Spec } from 'lanterm-engine/specs/NativeNetwork';
 import type { NetworkStatus } from '../../platform/NetworkStatus';
 import { describeInterfaces } from './describeInterfaces';
+import { pollAddresses } from './pollAddresses';
 
 export type NetworkPermissions = Omit<NetworkStatus, 'interfaceInfo' | 'onChange'>;
 
 export function createNetworkStatus(native: Spec, permissions: NetworkPermissions): NetworkStatus {
+  const listeners = new Set<() => void>();
+  const reportChange = (): void => listeners.forEach(listener => listener());
+  native.onChange(reportChange);
   native.startWatching();
+  pollAddresses(native, reportChange);
+
   return {
     ...permissions,
     async interfaceInfo() {
@@ -17,8 +23,8 @@ export function createNetworkStatus(native: Spec, permissions: NetworkPermission
       return describeInterfaces({ addresses, networks, ssid });
     },
     onChange(listener) {
-      const subscription = native.onChange(() => listener());
-      return () => subscription.remove();
+      listeners.add(listener);
+      return () => void listeners.delete(listener);
     },
   };
 }
