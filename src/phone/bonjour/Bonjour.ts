@@ -36,6 +36,13 @@ export class Bonjour {
     });
   }
 
+  /** Tells of every query that is refused for want of the permission. */
+  onAnyDenied(listener: () => void): void {
+    this.native.onFailed(({ code }) => {
+      if (code === POLICY_DENIED) listener();
+    });
+  }
+
   browse(
     interfaceName: string,
     type: string,

@@ -16,6 +16,7 @@ interface Host {
 
 /** Follows each instance to its host, port and addresses, and reports it as the engine would. */
 export class BonjourBrowse implements MdnsBrowse {
+  state: 'running' | 'denied' | 'stopped' = 'running';
   private readonly cancels: Cancel[] = [];
   private readonly instances = new Set<string>();
   private readonly namesAskedForInfo = new Set<string>();
@@ -27,13 +28,17 @@ export class BonjourBrowse implements MdnsBrowse {
     private readonly types: string[],
     private readonly onService: (service: MdnsService) => void,
   ) {
+    const onDenied = (): void => {
+      this.state = 'denied';
+    };
     for (const type of types) {
       const onName = (name: string): void => this.resolve({ interfaceName, type, name });
-      this.cancels.push(bonjour.browse(interfaceName, type, { onName }));
+      this.cancels.push(bonjour.browse(interfaceName, type, { onName, onDenied }));
     }
   }
 
   async stop(): Promise<void> {
+    this.state = 'stopped';
     this.cancels.forEach(cancel => cancel());
   }
 

@@ -5,6 +5,7 @@ import { Bonjour } from './Bonjour';
 import { LocalNetworkPermission, PROBE_SERVICE_TYPE } from './LocalNetworkPermission';
 
 let native;
+let bonjour;
 let appState;
 let clock;
 let permission;
@@ -13,7 +14,8 @@ beforeEach(() => {
   native = new FakeNativeBonjour();
   appState = new FakeAppState();
   clock = new FakeClock();
-  permission = new LocalNetworkPermission({ appState, clock, bonjour: new Bonjour(native) });
+  bonjour = new Bonjour(native);
+  permission = new LocalNetworkPermission({ appState, clock, bonjour });
 });
 
 /** While the prompt is up, the app is inactive and its browses are refused. */
@@ -87,4 +89,13 @@ test('a check leaves no browse running', async () => {
   await clock.finish(permission.check());
 
   expect(native.running.size).toBe(0);
+});
+
+test('any later refusal overrules a grant', async () => {
+  await clock.finish(permission.check());
+
+  native.permitted = false;
+  await new Promise(onDenied => bonjour.browse('en0', '_ipp._tcp', { onDenied }));
+
+  expect(await clock.finish(permission.check())).toBe('denied');
 });

@@ -18,6 +18,8 @@ export class LocalNetworkPermission {
   constructor(private readonly deps: Dependencies) {
     // Both the prompt and Settings take the user out of the app, so a grant holds until then.
     deps.appState.onChange(() => (this.answer = undefined));
+    // A grant is only a guess from silence, so a later refusal overrules it.
+    deps.bonjour.onAnyDenied(() => (this.answer = undefined));
   }
 
   async check(): Promise<Permission> {

@@ -12,7 +12,7 @@ let services;
 
 beforeEach(async () => {
   native = new FakeNativeBonjour();
-  crate = { reset: jest.fn(), setLocalNetwork: jest.fn() };
+  crate = { reset: jest.fn(), setLocalNetwork: jest.fn(), tcpProbe: jest.fn() };
   engine = withBonjour(crate, new Bonjour(native));
   services = [];
   await engine.setLocalNetwork(WIFI);
@@ -132,4 +132,24 @@ test('nothing is browsed once a reset has forgotten the local network', async ()
 
 test('the crate still learns of the local network', () => {
   expect(crate.setLocalNetwork).toHaveBeenCalledWith(WIFI);
+});
+
+test('probes fail as not permitted while a browse stands refused', async () => {
+  native.permitted = false;
+
+  await browse('_ipp._tcp');
+
+  await expect(engine.tcpProbe('192.168.1.1', 80, 500)).rejects.toMatchObject({
+    kind: 'notPermitted',
+  });
+});
+
+test('probes go out again once the refused browse is stopped', async () => {
+  native.permitted = false;
+  const refused = await browse('_ipp._tcp');
+
+  await refused.stop();
+  await engine.tcpProbe('192.168.1.1', 80, 500);
+
+  expect(crate.tcpProbe).toHaveBeenCalledWith('192.168.1.1', 80, 500);
 });

@@ -6,6 +6,7 @@ import { BonjourBrowse } from './BonjourBrowse';
 /** iOS lets no app send multicast without Apple's consent, so there the system browses for us. */
 export function withBonjour(engine: Engine, bonjour: Bonjour): Engine {
   let interfaceName: string | undefined;
+  let latestBrowse: BonjourBrowse | undefined;
   return {
     ...engine,
     reset() {
@@ -18,7 +19,13 @@ export function withBonjour(engine: Engine, bonjour: Bonjour): Engine {
     },
     async mdnsBrowse(types, onService) {
       if (interfaceName === undefined) throw new EngineError('noLocalNetwork');
-      return new BonjourBrowse(bonjour, interfaceName, types, onService);
+      latestBrowse = new BonjourBrowse(bonjour, interfaceName, types, onService);
+      return latestBrowse;
+    },
+    async tcpProbe(ip, port, timeoutMs) {
+      // Without the permission every host looks unreachable, and a scan would mark them all offline.
+      if (latestBrowse?.state === 'denied') throw new EngineError('notPermitted');
+      return engine.tcpProbe(ip, port, timeoutMs);
     },
   };
 }
