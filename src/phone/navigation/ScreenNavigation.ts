@@ -1,4 +1,4 @@
-import { Appearance } from 'react-native';
+import { Appearance, Keyboard } from 'react-native';
 import { Navigation as Native } from 'react-native-navigation';
 import type { Cancel } from '../../platform/Cancel';
 import type { Navigation, RegisteredScreen } from '../../platform/Navigator';
@@ -24,6 +24,8 @@ export class ScreenNavigation implements Navigation {
     // A second tap during the transition would open the screen twice.
     if (this.opening) return;
     this.opening = true;
+    // Android would leave this screen's keyboard over the next one, here and on closing.
+    Keyboard.dismiss();
     const transition = this.isModal(name)
       ? Native.showModal(modalLayout(name, params))
       : Native.push(this.componentId, screenLayout(name, params));
@@ -31,6 +33,7 @@ export class ScreenNavigation implements Navigation {
   }
 
   close(): void {
+    Keyboard.dismiss();
     if (this.isModal(this.name)) void Native.dismissModal(this.componentId);
     else void Native.pop(this.componentId);
   }
