@@ -1,3 +1,4 @@
+import './likeHermes';
 import { fireEvent, render, screen } from '@testing-library/react-native';
 import { NativeModules, Platform } from 'react-native';
 import { ApplicationMock, mockNativeComponents } from 'react-native-navigation/Mock';
