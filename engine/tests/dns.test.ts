@@ -72,6 +72,39 @@ test('a truncated answer is fetched again over TCP', async () => {
   expect(records).toHaveLength(1);
 });
 
+test.each([
+  ['name', { name: 'printer.test', type: 'A' }],
+  ['type', { name: 'nas.test', type: 'MX' }],
+])('an answer about another %s is not taken', async (_, question) => {
+  const servers = [await serveDns(() => ({ questions: [question], answers: [NAS] }))];
+
+  const lookup = engine.dnsLookup('nas.test', 'A', { servers, timeoutMs: 300 });
+
+  await expect(lookup).rejects.toMatchObject({ kind: 'noAnswer' });
+});
+
+test('an answer over TCP about another name is not taken', async () => {
+  const stray = { questions: [{ name: 'printer.test', type: 'A' }], answers: [NAS] };
+
+  const lookup = lookUp('nas.test', 'A', (_question, transport) =>
+    transport === 'udp' ? { flags: TRUNCATED_RESPONSE } : stray,
+  );
+
+  await expect(lookup).rejects.toMatchObject({ kind: 'serverFailed' });
+});
+
+test('an answer may repeat the name in other capitals', async () => {
+  const records = await lookUp('NAS.test', 'A', () => ({ questions: [NAS], answers: [NAS] }));
+
+  expect(records).toHaveLength(1);
+});
+
+test('a refusal need not repeat the question', async () => {
+  const lookup = lookUp('nas.test', 'A', () => ({ ...REFUSED, questions: [] }));
+
+  await expect(lookup).rejects.toMatchObject({ kind: 'serverFailed' });
+});
+
 test('the next server is asked when one refuses', async () => {
   const records = await lookUp(
     'nas.test',

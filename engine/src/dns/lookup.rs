@@ -36,6 +36,7 @@ fn name_to_ask(DnsRequest { name, r#type, .. }: &DnsRequest) -> Result<Name> {
     match without_zone.parse::<IpAddr>() {
         Ok(ip) if *r#type == RecordType::Ptr => Ok(ip.into()),
         _ => Name::from_str_relaxed(name)
+            .and_then(|name| name.append_domain(&Name::root()))
             .map_err(|_| Error::invalid(format!("{name} is not a DNS name."))),
     }
 }
