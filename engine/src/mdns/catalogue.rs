@@ -12,6 +12,8 @@ use crate::messages::MdnsService;
 // These bound the memory that a flood of made-up answers can take.
 const MAX_NAMES: usize = 4096;
 const MAX_ADDRESSES_PER_HOST: usize = 32;
+const MAX_TXT_ENTRIES: usize = 80;
+const MAX_TXT_BYTES: usize = 2048;
 
 /// Puts services together from records, which come in any order and any number of packets.
 pub struct Catalogue {
@@ -25,7 +27,7 @@ pub struct Catalogue {
 #[derive(Default)]
 struct Instance {
     srv: Option<SRV>,
-    txt: Option<TXT>,
+    txt: Option<BTreeMap<String, String>>,
     /// Whether a record about it has come since it was last looked at.
     is_touched: bool,
     reported: Option<MdnsService>,
@@ -95,7 +97,7 @@ impl Catalogue {
                 // Apple's devices give their model under each instance's name, with no pointer.
                 self.touch(device_info_name(&name)?);
             }
-            RData::TXT(txt) => self.touch(name)?.txt = Some(txt),
+            RData::TXT(txt) => self.touch(name)?.txt = Some(txt_entries(&txt)),
             data => self.note_address(&name, data.ip_addr()?),
         }
         Some(())
@@ -134,7 +136,7 @@ impl Instance {
         r#type: &str,
         addresses: Option<Vec<String>>,
     ) -> Option<MdnsService> {
-        let txt = self.txt.as_ref().map(txt_entries).unwrap_or_default();
+        let txt = self.txt.clone().unwrap_or_default();
         if addresses.is_none() && (self.srv.is_some() || txt.is_empty()) {
             return None;
         }
@@ -159,8 +161,13 @@ fn device_info_name(instance: &Name) -> Option<Name> {
 
 fn txt_entries(txt: &TXT) -> BTreeMap<String, String> {
     let mut entries = BTreeMap::new();
-    for bytes in &txt.txt_data {
+    let mut length = 0;
+    for bytes in txt.txt_data.iter().take(MAX_TXT_ENTRIES) {
         let entry = String::from_utf8_lossy(bytes);
+        length += entry.len();
+        if length > MAX_TXT_BYTES {
+            break;
+        }
         let (key, value) = entry.split_once('=').unwrap_or((&entry, ""));
         if !key.is_empty() {
             entries

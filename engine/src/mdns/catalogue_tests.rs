@@ -38,8 +38,8 @@ fn srv(label: &str) -> Record {
     Record::from_rdata(instance(label), 120, data)
 }
 
-fn txt(label: &str, entries: &[&str]) -> Record {
-    let data = TXT::try_new(entries.iter().map(|entry| entry.as_bytes())).unwrap();
+fn txt(label: &str, entries: &[impl AsRef<[u8]>]) -> Record {
+    let data = TXT::try_new(entries.iter().map(|entry| entry.as_ref())).unwrap();
     Record::from_rdata(instance(label), 120, RData::TXT(data))
 }
 
@@ -132,6 +132,40 @@ fn txt_keys_are_lowered_and_the_first_of_each_counts() {
         serde_json::json!(services[0].txt),
         serde_json::json!({ "path": "/a=b", "flag": "" })
     );
+}
+
+#[test]
+fn of_very_many_txt_entries_only_the_first_are_kept() {
+    let entries: Vec<_> = (0..1000).map(|n| n.to_string()).collect();
+
+    let services = catalogue().learn(vec![txt("Lab", &entries)]);
+
+    assert_eq!(services[0].txt.len(), 80);
+}
+
+#[test]
+fn of_a_huge_txt_record_only_the_start_is_kept() {
+    let entries: Vec<_> = (0..30).map(|n| format!("{n:0250}")).collect();
+
+    let services = catalogue().learn(vec![txt("Lab", &entries)]);
+
+    assert_eq!(services[0].txt.len(), 8);
+}
+
+#[test]
+fn of_a_flood_of_instances_only_the_first_are_kept() {
+    let flood = (0..5000).map(|n| txt(&n.to_string(), &["a=b"]));
+
+    assert_eq!(catalogue().learn(flood.collect()).len(), 4096);
+}
+
+#[test]
+fn of_a_flood_of_addresses_only_the_first_are_kept() {
+    let flood = (0..100).map(|n| address(&format!("192.168.1.{n}")));
+
+    let services = catalogue().learn(flood.chain([srv("Lab")]).collect());
+
+    assert_eq!(services[0].addresses.len(), 32);
 }
 
 #[test]

@@ -20,6 +20,8 @@ const MAX_PACKETS_AT_ONCE: usize = 100;
 /// Every device answers the first question at the same moment.
 const RECEIVE_BUFFER_BYTES: usize = 1024 * 1024;
 const FIRST_REPEAT: Duration = Duration::from_secs(1);
+/// Answers lead to further questions, so without this a flood of them would make us flood too.
+const MAX_QUESTIONS_PER_ROUND: usize = 4096;
 
 /// Asks the local network, and hears its answers.
 ///
@@ -29,7 +31,7 @@ pub struct Link {
     direct: UdpSocket,
     /// Absent if another app will not share the port.
     standard: Option<UdpSocket>,
-    asked: HashSet<Question>,
+    round: Round,
     repeat_at: Instant,
     repeat_after: Duration,
 }
@@ -48,7 +50,7 @@ impl Link {
         Ok(Self {
             direct,
             standard,
-            asked: HashSet::new(),
+            round: Round::default(),
             repeat_at: Instant::now() + FIRST_REPEAT,
             repeat_after: FIRST_REPEAT,
         })
@@ -56,7 +58,7 @@ impl Link {
 
     /// Sends those of the questions that are new, or due to be repeated.
     pub async fn ask(&mut self, mut questions: Vec<Question>) -> Result<()> {
-        questions.retain(|question| self.asked.insert(question.clone()));
+        questions.retain(|question| self.round.admit(question));
         for mut query in packet::queries(questions) {
             self.direct
                 .send_to(&query.to_vec().map_err(Error::invalid)?, GROUP)
@@ -88,12 +90,22 @@ impl Link {
             records = receive(&self.direct) => records,
             Some(records) = async { Some(receive(self.standard.as_ref()?).await) } => records,
             () = sleep_until(self.repeat_at) => {
-                self.asked.clear();
+                self.round = Round::default();
                 self.repeat_at = Instant::now() + self.repeat_after;
                 self.repeat_after *= 2;
                 Ok(Vec::new())
             }
         }
+    }
+}
+
+/// The questions that have left since it was last time to repeat them.
+#[derive(Default)]
+struct Round(HashSet<Question>);
+
+impl Round {
+    fn admit(&mut self, question: &Question) -> bool {
+        self.0.len() < MAX_QUESTIONS_PER_ROUND && self.0.insert(question.clone())
     }
 }
 
@@ -127,4 +139,28 @@ fn open_sender(sockets: &Sockets, address: Ipv4Addr) -> io::Result<Socket> {
     socket.set_multicast_ttl_v4(255)?;
     socket.set_recv_buffer_size(RECEIVE_BUFFER_BYTES)?;
     Ok(socket)
+}
+
+#[cfg(test)]
+mod tests {
+    use hickory_proto::rr::RecordType;
+
+    use super::*;
+
+    fn admitted(hosts: impl IntoIterator<Item = usize>) -> usize {
+        let mut round = Round::default();
+        let name = |n| packet::parse_name(&format!("host{n}.local")).unwrap();
+        let is_admitted = |n: &usize| round.admit(&(name(*n), RecordType::A));
+        hosts.into_iter().filter(is_admitted).count()
+    }
+
+    #[test]
+    fn a_question_leaves_once_in_a_round() {
+        assert_eq!(admitted([1, 2, 1]), 2);
+    }
+
+    #[test]
+    fn of_a_flood_of_questions_only_the_first_leave() {
+        assert_eq!(admitted(0..10_000), MAX_QUESTIONS_PER_ROUND);
+    }
 }
