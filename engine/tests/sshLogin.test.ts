@@ -95,6 +95,13 @@ test('the right answers log in', async () => {
   expect(await connection.authAnswer(['blue', '123456'])).toEqual(SUCCESS);
 });
 
+test('more prompts than anyone could answer end the login', async () => {
+  const prompts = Array(1000).fill('Code: ');
+  const { connection } = await connect({ onAuth: context => context.prompt(prompts, jest.fn()) });
+
+  await expect(connection.authInteractive('pi')).rejects.toMatchObject({ kind: 'protocolError' });
+});
+
 test('a banner can be read while the login still waits', async () => {
   const { connection } = await connect({ banner: 'Approve this login\r\n', onAuth: jest.fn() });
   connection.authNone('pi').catch(() => 'never answered');

@@ -51,6 +51,15 @@ test('a refused terminal is an error', async () => {
   await expect(connection.openShell(SIZE)).rejects.toMatchObject({ kind: 'requestRefused' });
 });
 
+test('output does not pile up while a request for the shell goes unanswered', async () => {
+  const { connection } = await logIn(session => {
+    session.on('pty', jest.fn());
+    session.on('shell', accept => accept().end(randomBytes(1024 * 1024)));
+  });
+
+  await expect(connection.openShell(SIZE)).rejects.toMatchObject({ kind: 'protocolError' });
+});
+
 test('a new size reaches the server', async () => {
   const { connection, session } = await openShell();
   const change = once(session, 'window-change');

@@ -7,8 +7,11 @@ use russh::{MethodKind, MethodSet};
 use super::events::Listener;
 use super::failure::no_common_algorithm;
 use super::keys;
-use crate::error::Result;
+use crate::error::{Error, ErrorKind, Result};
 use crate::messages::{AuthMethod, AuthPrompt, AuthResult, AuthStep};
+
+/// OpenSSH's server takes no more answers than this. One packet could hold 50,000 prompts.
+const MAX_PROMPTS: usize = 100;
 
 pub async fn take_step(
     handle: &mut Handle<Listener>,
@@ -37,11 +40,11 @@ pub async fn take_step(
         AuthStep::Interactive { user } => handle
             .authenticate_keyboard_interactive_start(user, None)
             .await?
-            .into(),
+            .try_into()?,
         AuthStep::Answer { answers } => handle
             .authenticate_keyboard_interactive_respond(answers)
             .await?
-            .into(),
+            .try_into()?,
     })
 }
 
@@ -68,14 +71,20 @@ impl From<client::AuthResult> for AuthResult {
     }
 }
 
-impl From<Interactive> for AuthResult {
-    fn from(response: Interactive) -> Self {
-        match response {
+impl TryFrom<Interactive> for AuthResult {
+    type Error = Error;
+
+    fn try_from(response: Interactive) -> Result<Self> {
+        Ok(match response {
             Interactive::Success => Self::Success,
             Interactive::Failure {
                 remaining_methods,
                 partial_success,
             } => failure(&remaining_methods, partial_success),
+            Interactive::InfoRequest { prompts, .. } if prompts.len() > MAX_PROMPTS => {
+                let message = "The server asks too many questions at once.";
+                return Err(Error::new(ErrorKind::ProtocolError, message));
+            }
             Interactive::InfoRequest {
                 name,
                 instructions,
@@ -85,7 +94,7 @@ impl From<Interactive> for AuthResult {
                 instructions,
                 prompts: prompts.into_iter().map(prompt).collect(),
             },
-        }
+        })
     }
 }
 

@@ -1,3 +1,5 @@
+use russh::keys::ssh_encoding::Error::CharacterEncoding;
+
 use crate::error::{Error, ErrorKind};
 
 pub fn connection_lost() -> Error {
@@ -31,6 +33,12 @@ impl From<russh::Error> for Error {
             NoCommonAlgo { theirs, .. } => no_common_algorithm(theirs),
             ChannelOpenFailure(_) => refused("a session"),
             NoAuthMethod => refused("every way to log in"),
+            // russh decodes strictly, and gives up before we see the text.
+            SshEncoding(CharacterEncoding) => Self::new(
+                ErrorKind::ProtocolError,
+                "The server's login banner or prompt is not UTF-8 text. \
+                 Convert it on the server, then try again.",
+            ),
             _ => Self::new(ErrorKind::ProtocolError, error),
         }
     }

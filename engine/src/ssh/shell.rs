@@ -14,6 +14,8 @@ const TERMINAL: &str = "xterm-256color";
 /// Makes Backspace erase a whole character, not its last byte.
 const MODES: &[(Pty, u32)] = &[(Pty::IUTF8, 1)];
 const READ_BYTES: usize = 32 * 1024;
+/// Nothing holds a server back while we look through its output for its answer to a request.
+const MAX_EARLY_BYTES: usize = 256 * 1024;
 
 /// Input and output are apart, so that a long paste and a waiting read never block each other.
 pub struct Shell {
@@ -92,13 +94,15 @@ impl Shell {
 
 impl Output {
     async fn expect_granted(&mut self, what: &str) -> Result<()> {
-        loop {
+        while self.unread.len() <= MAX_EARLY_BYTES {
             match self.channel.wait().await.ok_or_else(connection_lost)? {
                 ChannelMsg::Success => return Ok(()),
                 ChannelMsg::Failure | ChannelMsg::Close => return Err(refused(what)),
                 message => self.note(message),
             }
         }
+        let message = format!("The server does not answer the request for {what}.");
+        Err(Error::new(ErrorKind::ProtocolError, message))
     }
 
     /// Waits for some output, and adds whatever else is ready. Gives nothing at the end.
