@@ -5,8 +5,11 @@ import type { Product, ProductId } from '../src/platform/PurchaseProvider';
 export interface Purchase {
   id: string;
   source: ProductId | 'trial';
-  /** `failed` covers a payment that was refunded or is disputed. */
-  state: 'paid' | 'processing' | 'failed';
+  /**
+   * `overdue` is a renewal that was declined and may yet be paid.
+   * `failed` is a payment that will not arrive, was refunded or is disputed.
+   */
+  state: 'paid' | 'processing' | 'overdue' | 'failed';
   expiresAt?: string;
   renews: boolean;
 }

@@ -88,7 +88,7 @@ export class Shop {
     return this.reconcile(customerId);
   }
 
-  /** Reads an account, and sees that its owner is not billed twice. */
+  /** Reads an account, and sees that its owner is not billed needlessly. */
   private async reconcile(customerId: string): Promise<Account> {
     const account = await this.gateway.readAccount(customerId);
     const needless = needlessSubscriptions(account);

@@ -17,22 +17,25 @@ export function entitlementOf(account: Account, nowMs: number): Entitlement {
   };
 }
 
-/** Subscriptions that would take money for what a better purchase already gives. */
+/** Subscriptions that would take money which their owner does not expect to pay. */
 export function needlessSubscriptions(account: Account): Purchase[] {
-  const best = bestPurchase(account);
-  if (!best) return [];
-  const others = subscriptionsOf(account).filter(subscription => subscription !== best);
-  return others.filter(({ renews, state }) => renews || state === 'failed');
+  return subscriptionsOf(account).filter(subscription => isNeedless(subscription, account));
+}
+
+function isNeedless(subscription: Purchase, account: Account): boolean {
+  const { state, renews } = subscription;
+  // Its owner has been told that Pro is off, and has no way to turn it on again.
+  if (state === 'failed') return renews;
+  if (state === 'overdue') return has(account, 'paid') || has(account, 'processing');
+  return renews && has(account, 'paid') && subscription !== bestPurchase(account);
 }
 
 /** Until when an account can be answered from the database, given that any event may be lost. */
 export function staleAt(account: Account, nowMs: number): number {
-  const subscriptions = subscriptionsOf(account);
   const mayBePaidAnyMoment =
-    account.checkoutOpen ||
-    has(account, 'processing') ||
-    subscriptions.some(({ state }) => state === 'failed');
-  return mayBePaidAnyMoment ? 0 : Math.min(nowMs + DAY_MS, ...subscriptions.map(expiryOf));
+    account.checkoutOpen || has(account, 'processing') || has(account, 'overdue');
+  const expiries = subscriptionsOf(account).map(expiryOf);
+  return mayBePaidAnyMoment ? 0 : Math.min(nowMs + DAY_MS, ...expiries);
 }
 
 /** The paid purchase that lasts longest. */
@@ -43,7 +46,7 @@ function bestPurchase({ purchases }: Account): Purchase | undefined {
 }
 
 function subscriptionState(account: Account): Entitlement['subscription'] {
-  const subscriptions = subscriptionsOf(account);
+  const subscriptions = subscriptionsOf(account).filter(({ state }) => state !== 'failed');
   if (subscriptions.length === 0) return 'none';
   return subscriptions.some(({ renews }) => renews) ? 'renewing' : 'ending';
 }
@@ -51,7 +54,8 @@ function subscriptionState(account: Account): Entitlement['subscription'] {
 function paymentState(account: Account): Entitlement['payment'] {
   if (has(account, 'processing')) return 'processing';
   if (account.checkoutOpen) return 'atCheckout';
-  return has(account, 'failed') && !has(account, 'paid') ? 'failed' : 'settled';
+  if (has(account, 'paid')) return 'settled';
+  return has(account, 'overdue') || has(account, 'failed') ? 'failed' : 'settled';
 }
 
 function subscriptionsOf({ purchases }: Account): Purchase[] {

@@ -62,8 +62,8 @@ export class StripeGateway implements Gateway {
   }
 
   async stopBilling({ id, state }: Purchase): Promise<void> {
-    // Only cancelling at once stops Stripe from retrying a failed payment.
-    if (state === 'failed') await this.api.subscriptions.cancel(id);
+    // Only cancelling at once stops Stripe from retrying a declined payment.
+    if (state === 'overdue') await this.api.subscriptions.cancel(id);
     else await this.api.subscriptions.update(id, { cancel_at_period_end: true });
   }
 

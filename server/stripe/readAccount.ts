@@ -59,7 +59,13 @@ async function findReversals(api: Api, charges: Stripe.Charge[]): Promise<IsReve
 async function isChargedBack(api: Api, charge: Stripe.Charge): Promise<boolean> {
   if (!charge.disputed) return false;
   const disputes = await api.disputes.list({ charge: charge.id });
-  return disputes.data.some(({ status }) => !HARMLESS_DISPUTES.includes(status));
+  return disputes.data.some(tookMoneyBack);
+}
+
+function tookMoneyBack({ status, balance_transactions }: Stripe.Dispute): boolean {
+  // A dispute is prevented either by blocking it or by paying the money back.
+  if (status === 'prevented') return balance_transactions.some(({ amount }) => amount < 0);
+  return !HARMLESS_DISPUTES.includes(status);
 }
 
 function lifetimePurchase(session: Stripe.Checkout.Session, isReversed: IsReversed): Purchase {
@@ -94,7 +100,7 @@ function subscriptionState(
   if (status === 'trialing') return 'paid';
   if (status === 'incomplete') return 'processing';
   // With a bank debit it is active before the money arrives, and stays so if the debit fails.
-  return status === 'active' ? invoiceState(expanded(latest_invoice), isReversed) : 'failed';
+  return status === 'active' ? invoiceState(expanded(latest_invoice), isReversed) : 'overdue';
 }
 
 function invoiceState(invoice: Stripe.Invoice, isReversed: IsReversed): Purchase['state'] {

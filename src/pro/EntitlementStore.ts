@@ -9,6 +9,7 @@ import type { Records } from '../storage/Records';
 import {
   awaitsPayment,
   DAY_MS,
+  isOverdue,
   mayStillBePaid,
   nextCheckAt,
   noEntitlement,
@@ -116,10 +117,11 @@ export class EntitlementStore implements ProStatus {
   private onVisibility(visibility: Visibility): void {
     this.onTimePassed();
     if (visibility !== 'active') return;
-    const newsExpected = this.changeExpected || awaitsPayment(this.current);
-    const overdue = this.check === 'failed' || this.nowMs - this.askedAt >= DAY_MS;
+    const { current } = this;
+    const newsExpected = this.changeExpected || awaitsPayment(current) || isOverdue(current);
+    const checkIsDue = this.check === 'failed' || this.nowMs - this.askedAt >= DAY_MS;
     this.changeExpected = false;
-    if (newsExpected || overdue) void this.verify();
+    if (newsExpected || checkIsDue) void this.verify();
   }
 
   private onTimePassed(): void {

@@ -49,6 +49,11 @@ export function awaitsPayment({ payment }: Entitlement): boolean {
   return payment === 'atCheckout' || payment === 'processing';
 }
 
+/** A renewal was declined, and the store tries it again. */
+export function isOverdue({ payment, subscription }: Entitlement): boolean {
+  return payment === 'failed' && subscription !== 'none';
+}
+
 /** Whether its code is paid for, or might still be. */
 export function isWorthKeeping(entitlement: Entitlement): boolean {
   const { source, subscription } = entitlement;

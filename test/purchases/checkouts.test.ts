@@ -82,6 +82,16 @@ test('a new plan ends the subscription whose payment had failed', async () => {
   expect(order.subscription.status).toBe('canceled');
 });
 
+test('a failed renewal is not retried while the payment for a new plan is on its way', async () => {
+  const { code, order } = await store.buy('monthly');
+  order.renewalFails();
+
+  (await store.checkOut('lifetime', code)).order.startBankDebit();
+  await store.deliverEvents();
+
+  expect(order.subscription.status).toBe('canceled');
+});
+
 test('a code gets one free trial', async () => {
   const { code, order } = await store.buy('yearly');
   order.end();

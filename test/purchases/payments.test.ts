@@ -104,6 +104,25 @@ describe.each(['monthly', 'lifetime'])('a %s purchase', product => {
     expect((await afterEvents(code)).source).toBe(product);
   });
 
+  test.each([
+    ['outlasts a dispute that is blocked', [], product],
+    ['ends with a dispute that is headed off by paying back', [{ amount: -299 }], 'none'],
+  ])('%s', async (_, withdrawals, source) => {
+    const { code, order } = await store.buy(product);
+
+    order.dispute({ status: 'prevented', balance_transactions: withdrawals });
+
+    expect((await afterEvents(code)).source).toBe(source);
+  });
+
+  test("outlasts a bank's inquiry", async () => {
+    const { code, order } = await store.buy(product);
+
+    order.dispute({ status: 'warning_needs_response' });
+
+    expect((await afterEvents(code)).source).toBe(product);
+  });
+
   test('by bank debit grants nothing before the money arrives', async () => {
     const { code, order } = await store.checkOut(product);
 
@@ -131,7 +150,30 @@ describe.each(['monthly', 'lifetime'])('a %s purchase', product => {
   });
 });
 
-test('the refund of one month does not touch the next', async () => {
+describe.each([
+  ['was refunded', order => order.pay().refund()],
+  ['is disputed', order => order.pay().dispute()],
+  ['never arrived', order => order.startBankDebit().bankDebitFails()],
+])('a subscription whose payment %s', (_, goWrong) => {
+  test('is not billed again', async () => {
+    const { order } = await store.checkOut('monthly');
+
+    goWrong(order);
+    await store.deliverEvents();
+
+    expect(order.subscription.cancel_at_period_end).toBe(true);
+  });
+
+  test('leaves nothing to mend or cancel', async () => {
+    const { code, order } = await store.checkOut('monthly');
+
+    goWrong(order);
+
+    expect(await afterEvents(code)).toMatchObject({ payment: 'failed', subscription: 'none' });
+  });
+});
+
+test('a renewal that is paid counts although the month before was refunded', async () => {
   const { code, order } = await store.buy('monthly');
 
   order.refund();

@@ -9,24 +9,27 @@ async function openApp(parts = {}) {
   const { app, platform } = await loadApp(phoneOn(store.server.url, parts));
   await when(() => app.pro.entitlement.check !== 'running');
   const lastOrder = () => store.orderAt(platform.links.opened.at(-1));
-  return { ...app.pro, app, platform, lastOrder };
+  async function comeBack() {
+    platform.appState.set('active');
+    await when(() => app.pro.entitlement.check !== 'running');
+  }
+  return { ...app.pro, app, platform, lastOrder, comeBack };
 }
 
 async function appThatBought(product) {
   const opened = await openApp();
   await opened.purchase.buy(product);
   const order = opened.lastOrder().pay();
-  await opened.entitlement.verify();
+  await opened.comeBack();
   return { ...opened, order };
 }
 
 test('coming back from a paid checkout turns Pro on', async () => {
-  const { entitlement, purchase, platform, lastOrder } = await openApp();
+  const { entitlement, purchase, lastOrder, comeBack } = await openApp();
   await purchase.buy('yearly');
   lastOrder().pay();
 
-  platform.appState.set('active');
-  await when(() => entitlement.check !== 'running');
+  await comeBack();
 
   expect(entitlement.isPro).toBe(true);
 });
@@ -106,6 +109,27 @@ test('a typed code does not replace one whose payment is on its way', async () =
 
   expect(await platform.purchases.restore(code)).toBe('holdsAnother');
   expect(await platform.purchases.keptCode()).not.toBe(code);
+});
+
+test('a typed code replaces one whose subscription was refunded', async () => {
+  const { code } = await store.buy('lifetime');
+  const { platform, order } = await appThatBought('monthly');
+
+  order.refund();
+
+  expect(await platform.purchases.restore(code)).toBe('restored');
+});
+
+test('a failed renewal that has since been paid is found on the next return to the app', async () => {
+  const { entitlement, order, comeBack } = await appThatBought('monthly');
+  order.renewalFails();
+  await store.deliverEvents();
+  await entitlement.verify();
+  order.paymentArrives();
+
+  await comeBack();
+
+  expect(entitlement.isPro).toBe(true);
 });
 
 test('a typed code closes the checkout of the code that it replaces', async () => {

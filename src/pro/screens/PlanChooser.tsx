@@ -10,6 +10,7 @@ import { useScreen } from '../../ui/ScreenContext';
 import { Text } from '../../ui/Text';
 import { SPACE } from '../../ui/theme';
 import type { Pro } from '../createPro';
+import { isOverdue } from '../entitlementRules';
 import { buyLabel, saving, terms } from '../planText';
 import { BenefitsPanel } from './BenefitsPanel';
 import { PlanCard } from './PlanCard';
@@ -65,7 +66,7 @@ const WhyProIsOff = observer(function WhyProIsOff({ pro }: { pro: Pro }) {
   if (!paymentFailed && !isUnconfirmed) return null;
   return (
     <Notice {...statusOf(pro.entitlement)}>
-      {paymentFailed && current.subscription !== 'none' && (
+      {isOverdue(current) && (
         <Button label="Update payment method" onPress={() => pro.purchase.manageSubscription()} />
       )}
     </Notice>

@@ -109,10 +109,9 @@ export class Order {
     this.ledger.emit('charge.refunded', this.charge);
   }
 
-  dispute() {
+  dispute(how = { status: 'needs_response' }) {
     this.charge.disputed = true;
-    const fields = { charge: this.charge.id, status: 'needs_response' };
-    this.openedDispute = this.ledger.add('dispute', fields);
+    this.openedDispute = this.ledger.add('dispute', { charge: this.charge.id, ...how });
     this.ledger.emit('charge.dispute.created', this.openedDispute);
   }
 
