@@ -63,7 +63,7 @@ describe.each([
 
     const tool = await runOn(home, IP);
 
-    expect(tool.state).toEqual({ status: 'failed', cause: 'notPermitted' });
+    expect(tool.state).toEqual({ status: 'failed', cause: 'permissionDenied' });
     expect(home.engine.sent).toEqual([]);
   });
 

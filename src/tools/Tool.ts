@@ -38,6 +38,13 @@ export class Tool<Request, Report> implements Stoppable {
     return this.state.status === 'running';
   }
 
+  /** Why the last run failed. A permission that has since been granted no longer counts. */
+  get failure(): ToolFailure | undefined {
+    if (this.state.status !== 'failed') return undefined;
+    const isGranted = this.deps.network.permission === 'granted';
+    return this.state.cause === 'permissionDenied' && isGranted ? undefined : this.state.cause;
+  }
+
   /** Takes the place of any run that is under way, and resolves when it has ended. */
   async start(request: Request): Promise<void> {
     this.stop();

@@ -32,7 +32,7 @@ export function requireAccess(network: NetworkStore, host: string): void {
   const isLocal = isIpAddress(host) ? isLocalAddress(network, host) : isMdnsName(host);
   if (!isLocal) return;
   if (network.interfaces.every(({ kind }) => kind === 'cellular')) throw new ToolError('noWifi');
-  if (network.permission === 'denied') throw new ToolError('notPermitted');
+  if (network.permission === 'denied') throw new ToolError('permissionDenied');
 }
 
 /** A link-local IPv6 address can be reached only through a named interface. */

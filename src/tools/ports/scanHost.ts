@@ -11,6 +11,8 @@ import { ToolError } from '../ToolError';
 
 // A firewall may accept every port and say nothing, and each such port costs 1.5 s.
 export const MAX_BANNERS = 100;
+// Drawing shares its thread with the scan.
+const REDRAW_INTERVAL_MS = 250;
 
 const COMMON_PORTS = { top20: TOP_20_PORTS, top1000: TOP_1000_PORTS };
 
@@ -41,9 +43,10 @@ export async function scanHost(job: Job<PortScanReport>, request: PortScanReques
   const report = await findStates(job, place, ports);
   if (!report) return;
   // Saved before the banners too, since the user may leave while they are read.
-  await job.devices.savePortScan(place.ip, [...report.open, ...report.others]);
+  // Neither save is awaited: each waits its turn behind a running scan for devices.
+  void job.devices.savePortScan(place.ip, [...report.open, ...report.others]);
   const described = await addBanners(job, report);
-  if (described) await job.devices.savePortScan(place.ip, described);
+  if (described) void job.devices.savePortScan(place.ip, described);
 }
 
 /** Gives nothing when stopped. */
@@ -61,13 +64,22 @@ async function findStates(
     open: sortedByPort(open),
   });
 
-  job.show(reportAt(0));
+  let shown = { atMs: -Infinity, openCount: 0 };
+
+  function showProgress(progress: number): void {
+    const atMs = job.clock.uptimeMs();
+    if (open.length === shown.openCount && atMs - shown.atMs < REDRAW_INTERVAL_MS) return;
+    shown = { atMs, openCount: open.length };
+    job.show(reportAt(progress));
+  }
+
+  showProgress(0);
   const outcome = await scanPorts(job, {
     ip: place.ip,
     ports,
     signal: job.signal,
     onPort: finding => (finding.state === 'open' ? open : others).push(finding),
-    onProgress: progress => job.show(reportAt(progress)),
+    onProgress: showProgress,
   });
   if (wasStopped(outcome)) return undefined;
   const report = { ...reportAt(1), others: sortedByPort(others) };

@@ -26,7 +26,7 @@ export const BannerGrabScreen = observer(function BannerGrabScreen(props: ToolSc
       <EndpointForm
         {...props}
         tool={tool}
-        action="Grab"
+        entry={CATALOGUE.BannerGrab}
         copyText={report && bannerText(report, now.ms)}
       />
       {report && <BannerResult report={report} nowMs={now.ms} />}

@@ -6,6 +6,7 @@ import { Screen } from '../../ui/Screen';
 import { dnsText } from '../dns/dnsText';
 import { networkServers, RECORD_TYPES } from '../dns/lookUp';
 import { dnsForm } from '../forms';
+import { CATALOGUE } from './catalogue';
 import { DnsResult } from './DnsResult';
 import { HostField } from './HostField';
 import { RunControls } from './RunControls';
@@ -53,7 +54,7 @@ export const DnsLookupScreen = observer(function DnsLookupScreen(props: ToolScre
       />
       <RunControls
         tool={tool}
-        action="Look up"
+        entry={CATALOGUE.DnsLookup}
         copyText={report && dnsText(report)}
         onStart={submit}
       />

@@ -3,6 +3,7 @@ import { FormProvider } from 'react-hook-form';
 import { FormField } from '../../ui/FormField';
 import { endpointForm, type Endpoint } from '../forms';
 import type { Tool } from '../Tool';
+import type { RunnableEntry } from './catalogue';
 import { HostField } from './HostField';
 import { RunControls } from './RunControls';
 import type { ToolScreenProps } from './ToolStores';
@@ -12,13 +13,13 @@ const FIRST_PORT = 80;
 
 interface Props<Report> extends ToolScreenProps {
   tool: Tool<Endpoint, Report>;
-  action: string;
+  entry: RunnableEntry;
   copyText: string | undefined;
 }
 
 /** The form of a tool that works on one port of one host. */
 export function EndpointForm<Report>(props: Props<Report>): ReactElement {
-  const { stores, host = '', port = FIRST_PORT, tool, action, copyText } = props;
+  const { stores, host = '', port = FIRST_PORT, tool, entry, copyText } = props;
   const { form, submit } = useToolForm(endpointForm, { host, port: String(port) }, request =>
     tool.start(request),
   );
@@ -39,7 +40,7 @@ export function EndpointForm<Report>(props: Props<Report>): ReactElement {
         selectTextOnFocus
         onSubmitEditing={submit}
       />
-      <RunControls tool={tool} action={action} copyText={copyText} onStart={submit} />
+      <RunControls tool={tool} entry={entry} copyText={copyText} onStart={submit} />
     </FormProvider>
   );
 }

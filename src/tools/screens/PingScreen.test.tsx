@@ -1,3 +1,4 @@
+import { act } from '@testing-library/react-native';
 import { HOUSEHOLD } from '../../../test/devices/hosts';
 import { FakeNetworkStatus } from '../../../test/fakes/FakeNetworkStatus';
 import { launchTool } from '../../../test/tools/launchTool';
@@ -47,6 +48,17 @@ test('a denied permission is named, and not shown as loss', async () => {
 
   await see('Local network access is off.');
   expect(onScreen().queryByText('Loss')).toBeNull();
+});
+
+test('word of the denied permission goes once it has been granted', async () => {
+  const networkStatus = Object.assign(new FakeNetworkStatus(), { permission: 'denied' });
+  const home = await startPing(IP, HOUSEHOLD, { networkStatus });
+  await tap('Open Settings');
+
+  networkStatus.permission = 'granted';
+  await act(() => home.app.network.checkPermission());
+
+  expect(onScreen().queryByText('Local network access is off.')).toBeNull();
 });
 
 test('Stop keeps the replies so far', async () => {

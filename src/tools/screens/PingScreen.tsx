@@ -30,7 +30,7 @@ export const PingScreen = observer(function PingScreen({ stores, host = '' }: To
       </FormProvider>
       <RunControls
         tool={tool}
-        action="Ping"
+        entry={CATALOGUE.Ping}
         copyText={report && pingText(report)}
         onStart={submit}
       />

@@ -1,14 +1,17 @@
 import Lock from 'lucide-react-native/icons/lock';
 import { observer } from 'mobx-react-lite';
 import { useController, useFormContext } from 'react-hook-form';
+import { StyleSheet, View } from 'react-native';
 import type { ProStatus } from '../../pro/ProStatus';
 import { Chips, type Choice } from '../../ui/Chips';
 import { Field } from '../../ui/Field';
+import { Text } from '../../ui/Text';
+import { SPACE } from '../../ui/theme';
 import { isLocked, type PortRange } from '../ports/scanHost';
 
 const RANGES: Choice<PortRange>[] = [
-  { value: 'top20', label: '20 common' },
-  { value: 'top1000', label: '1,000 common' },
+  { value: 'top20', label: 'Top 20' },
+  { value: 'top1000', label: 'Top 1,000' },
   { value: 'custom', label: 'Custom' },
 ];
 
@@ -31,12 +34,18 @@ export const PortRangeFields = observer(function PortRangeFields(props: Props) {
   );
   return (
     <>
-      <Chips
-        label="Ports to scan"
-        choices={choices}
-        value={range.value}
-        onChange={chosen => (isLocked(chosen, entitlement) ? onLocked() : range.onChange(chosen))}
-      />
+      <View>
+        <Text variant="captionStrong" tone="muted" aria-hidden style={styles.label}>
+          Ports to scan
+        </Text>
+        <Chips
+          scrolls
+          label="Ports to scan"
+          choices={choices}
+          value={range.value}
+          onChange={chosen => (isLocked(chosen, entitlement) ? onLocked() : range.onChange(chosen))}
+        />
+      </View>
       {range.value === 'custom' && (
         <Field
           ref={ports.field.ref}
@@ -54,4 +63,8 @@ export const PortRangeFields = observer(function PortRangeFields(props: Props) {
       )}
     </>
   );
+});
+
+const styles = StyleSheet.create({
+  label: { paddingHorizontal: SPACE.xs },
 });

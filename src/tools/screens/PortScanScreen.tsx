@@ -34,7 +34,7 @@ export const PortScanScreen = observer(function PortScanScreen(props: ToolScreen
 
   async function scan(request: PortScanRequest): Promise<void> {
     await tool.start(request);
-    if (tool.state.status === 'failed' && tool.state.cause === 'needsPro') offerPro();
+    if (tool.failure === 'needsPro') offerPro();
   }
 
   const header = (
@@ -43,7 +43,7 @@ export const PortScanScreen = observer(function PortScanScreen(props: ToolScreen
       <PortRangeFields entitlement={stores.pro.entitlement} onLocked={offerPro} onSubmit={submit} />
       <RunControls
         tool={tool}
-        action="Scan ports"
+        entry={CATALOGUE.PortScan}
         copyText={report && portScanText(report)}
         onStart={submit}
       />

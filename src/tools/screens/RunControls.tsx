@@ -6,12 +6,14 @@ import { ActivityIndicator, StyleSheet } from 'react-native';
 import { Button } from '../../ui/Button';
 import { ButtonRow } from '../../ui/ButtonRow';
 import { CopyButton } from '../../ui/CopyButton';
+import { EmptyState } from '../../ui/EmptyState';
 import { Notice } from '../../ui/Notice';
 import { PermissionNotice } from '../../ui/PermissionNotice';
 import { Text } from '../../ui/Text';
 import { SPACE, useColors } from '../../ui/theme';
 import type { Tool } from '../Tool';
 import { TOOL_FAILURE_TEXTS, type ToolFailure } from '../ToolError';
+import type { RunnableEntry } from './catalogue';
 
 const FAILURE_TITLES: Partial<Record<ToolFailure, string>> = {
   networkDown: 'No connection.',
@@ -21,19 +23,17 @@ const FAILURE_TITLES: Partial<Record<ToolFailure, string>> = {
 };
 
 interface Props {
-  tool: Pick<Tool<unknown, unknown>, 'state' | 'report' | 'isRunning' | 'stop'>;
-  /** The label of the button that starts the tool. */
-  action: string;
+  tool: Pick<Tool<unknown, unknown>, 'state' | 'report' | 'failure' | 'isRunning' | 'stop'>;
+  entry: RunnableEntry;
   copyText: string | undefined;
   onStart(): void;
 }
 
-/** Start or Stop, Copy, and word of a run that has no result to show for itself. */
+/** Start or Stop, Copy, and what shows while there is no result. */
 export const RunControls = observer(function RunControls(props: Props) {
-  const { tool, action, copyText, onStart } = props;
+  const { tool, entry, copyText, onStart } = props;
   const colors = useColors();
-  const { state } = tool;
-  const failure = state.status === 'failed' ? state.cause : undefined;
+  const { state, failure } = tool;
   return (
     <>
       <ButtonRow>
@@ -41,14 +41,17 @@ export const RunControls = observer(function RunControls(props: Props) {
           <Button label="Stop" icon={Square} onPress={() => tool.stop()} />
         ) : (
           <Button
-            kind={failure === 'notPermitted' ? 'secondary' : 'primary'}
-            label={action}
+            kind={failure === 'permissionDenied' ? 'secondary' : 'primary'}
+            label={entry.action}
             icon={Play}
             onPress={onStart}
           />
         )}
         {copyText !== undefined && <CopyButton text={copyText} />}
       </ButtonRow>
+      {state.status === 'idle' && (
+        <EmptyState icon={entry.icon} title={entry.question} detail={entry.invitation} />
+      )}
       {tool.isRunning && tool.report === undefined && (
         <ActivityIndicator
           aria-label="Working"
@@ -68,7 +71,7 @@ export const RunControls = observer(function RunControls(props: Props) {
 });
 
 function FailureNotice({ failure }: { failure: ToolFailure }): ReactElement {
-  if (failure === 'notPermitted') return <PermissionNotice />;
+  if (failure === 'permissionDenied') return <PermissionNotice />;
   const title = FAILURE_TITLES[failure] ?? 'That did not finish.';
   return <Notice kind="error" title={title} detail={TOOL_FAILURE_TEXTS[failure]} />;
 }

@@ -3,6 +3,7 @@ import { hostAndPort } from '../../net/typedTarget';
 import { Screen } from '../../ui/Screen';
 import { PORT_STATE_MEANINGS, PORT_STATE_NAMES } from '../portText';
 import { tcpFacts, tcpText } from '../tcp/tcpText';
+import { CATALOGUE } from './catalogue';
 import { EndpointForm } from './EndpointForm';
 import { Facts } from './Facts';
 import { PORT_ICONS } from './portIcons';
@@ -15,7 +16,12 @@ export const TcpCheckScreen = observer(function TcpCheckScreen(props: ToolScreen
   const { report } = tool;
   return (
     <Screen>
-      <EndpointForm {...props} tool={tool} action="Check" copyText={report && tcpText(report)} />
+      <EndpointForm
+        {...props}
+        tool={tool}
+        entry={CATALOGUE.TcpCheck}
+        copyText={report && tcpText(report)}
+      />
       {report && (
         <>
           <Verdict

@@ -6,6 +6,9 @@ import { Lamp } from '../../ui/Lamp';
 import { Text } from '../../ui/Text';
 import { SPACE } from '../../ui/theme';
 
+// Any larger, and one word no longer fits across a small phone.
+const MAX_TITLE_SCALE = 1.5;
+
 interface Props {
   icon: LucideIcon;
   lit: boolean;
@@ -24,7 +27,9 @@ export function Verdict({ icon, lit, title, subject, meaning, children }: Props)
       <View accessible aria-live="polite" style={styles.head}>
         <Lamp icon={icon} lit={lit} size={56} />
         <View style={styles.texts}>
-          <Text variant="title">{title}</Text>
+          <Text variant="title" maxFontSizeMultiplier={MAX_TITLE_SCALE}>
+            {title}
+          </Text>
           <Text variant="monoSmall" tone="muted">
             {subject}
           </Text>
