@@ -25,7 +25,12 @@ export class Page {
     private readonly send: (message: FromPage) => void,
   ) {
     this.stage = addBox(parent, 'stage');
-    this.keyBar = addKeyBar(parent, this.modifiers, () => (this.live ? this.front : undefined));
+    this.keyBar = addKeyBar(parent, {
+      modifiers: this.modifiers,
+      livePane: () => this.livePane,
+      toggleKeyboard: () => this.toggleKeyboard(),
+    });
+    this.stage.addEventListener('focusin', () => (this.keyboardWanted = true));
     new ResizeObserver(() => this.fitSoon()).observe(this.stage);
   }
 
@@ -42,6 +47,10 @@ export class Page {
       case 'view':
         return this.show(message.view);
     }
+  }
+
+  private get livePane(): Pane | undefined {
+    return this.live ? this.front : undefined;
   }
 
   private open(id: string, past: Past): void {
@@ -79,12 +88,20 @@ export class Page {
       if (switching || !next.fitted) next.fit();
       else this.fitSoon();
     }
-    if (view.live && this.keyboardWanted) next?.keyboard.show();
+    this.placeKeyboard();
+  }
+
+  private toggleKeyboard(): void {
+    this.keyboardWanted = !this.livePane?.keyboard.isShown;
+    this.placeKeyboard();
+  }
+
+  private placeKeyboard(): void {
+    if (this.livePane && this.keyboardWanted) this.livePane.keyboard.show();
     else this.panes.forEach(pane => pane.keyboard.hide());
   }
 
   private leaveFront(): void {
-    if (this.front && this.live) this.keyboardWanted = this.front.keyboard.isShown;
     this.modifiers.clear();
     this.front?.hide();
     this.front = undefined;

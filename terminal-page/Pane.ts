@@ -37,6 +37,7 @@ export class Pane {
       fontFamily: FONT_FAMILY,
       linkHandler: { activate: (_event, url) => tell({ kind: 'linkTapped', url }) },
       scrollback: SCROLLBACK_LINES,
+      showCursorImmediately: true,
       theme: THEME,
     });
     this.terminal.loadAddon(this.fitter);

@@ -109,6 +109,7 @@ export class Session {
     const login = this.deps.logins.start(this.hostId);
     void login.result.then(result => {
       if (result.kind === 'cancelled') return onCancelled();
+      this.showBanner(login.banner);
       if (result.kind === 'failed') return this.become(result);
       if (this.closed) return result.connection.close();
       return this.runShell(result.connection, login.host?.startCommand);
@@ -116,8 +117,14 @@ export class Session {
     return { kind: 'connecting', login };
   }
 
-  private async runShell(connection: SshConnection, command: string | undefined): Promise<void> {
+  /** What the server said during the login stays readable, below the last shell's lines. */
+  private showBanner(banner: string): void {
     if (this.shell) this.output.send(FRESH_START);
+    this.shell = undefined;
+    if (banner) this.output.send(encode(`${banner}\n`.replaceAll('\n', '\r\n')));
+  }
+
+  private async runShell(connection: SshConnection, command: string | undefined): Promise<void> {
     const shell = new Shell(connection, end =>
       this.become({ kind: 'disconnected', ...explainEnd(end) }),
     );

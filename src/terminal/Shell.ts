@@ -63,7 +63,7 @@ export class Shell {
 
   close(): void {
     this.closed = true;
-    this.connection.close().catch(leaveToReader);
+    void this.connection.close();
   }
 
   private end(end: ShellEnd): void {

@@ -29,7 +29,8 @@ export class Keyboard {
   }
 
   show(): void {
-    this.terminal.focus();
+    // Android's back button puts the keyboard away and leaves the focus. That choice stands.
+    if (!this.isShown) this.terminal.focus();
   }
 
   hide(): void {

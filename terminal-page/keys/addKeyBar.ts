@@ -1,18 +1,21 @@
 import { addBox, addButton } from '../elements';
 import type { Pane } from '../Pane';
-import { KEYS_AFTER_MODIFIERS, KEYS_BEFORE_MODIFIERS, PINNED_KEYS, type BarKey } from './barKeys';
+import { KEYS_AFTER_MODIFIERS, KEYS_BEFORE_MODIFIERS, PASTE_KEY, type BarKey } from './barKeys';
 import type { Modifiers } from './sequences';
 import type { StickyModifiers } from './StickyModifiers';
 
 const REPEAT_AFTER_MS = 350;
 const REPEAT_EVERY_MS = 50;
 
-/** The keys that a phone's keyboard lacks. They act on whichever pane `livePane` gives. */
-export function addKeyBar(
-  parent: HTMLElement,
-  modifiers: StickyModifiers,
-  livePane: () => Pane | undefined,
-): HTMLElement {
+interface Target {
+  modifiers: StickyModifiers;
+  livePane(): Pane | undefined;
+  toggleKeyboard(): void;
+}
+
+/** The keys that a phone's keyboard lacks. */
+export function addKeyBar(parent: HTMLElement, target: Target): HTMLElement {
+  const { modifiers, livePane, toggleKeyboard } = target;
   const bar = addBox(parent, 'key-bar idle');
   bar.setAttribute('role', 'toolbar');
   bar.setAttribute('aria-label', 'Extra keys');
@@ -43,7 +46,8 @@ export function addKeyBar(
   addModifier('ctrl', 'Ctrl');
   addModifier('alt', 'Alt');
   KEYS_AFTER_MODIFIERS.forEach(key => addKey(scrolling, key));
-  PINNED_KEYS.forEach(key => addKey(pinned, key));
+  addKey(pinned, PASTE_KEY);
+  addButton(pinned, 'ABC', 'Show or hide the keyboard').addEventListener('click', toggleKeyboard);
   return bar;
 }
 

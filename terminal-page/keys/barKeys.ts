@@ -51,12 +51,8 @@ export const KEYS_AFTER_MODIFIERS = [
   ...Array.from({ length: 12 }, (_, index) => named(`F${index + 1}` as KeyName)),
 ];
 
-/** These stay in view while the others scroll. */
-export const PINNED_KEYS: BarKey[] = [
-  { face: 'Paste', label: 'Paste', press: pane => pane.tell({ kind: 'pasteWanted' }) },
-  {
-    face: 'ABC',
-    label: 'Show or hide the keyboard',
-    press: ({ keyboard }) => (keyboard.isShown ? keyboard.hide() : keyboard.show()),
-  },
-];
+export const PASTE_KEY: BarKey = {
+  face: 'Paste',
+  label: 'Paste',
+  press: pane => pane.tell({ kind: 'pasteWanted' }),
+};

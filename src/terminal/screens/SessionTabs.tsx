@@ -1,8 +1,8 @@
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import Plus from 'lucide-react-native/icons/plus';
 import { observer } from 'mobx-react-lite';
-import { useRef } from 'react';
-import { ScrollView, StyleSheet, View, type LayoutChangeEvent } from 'react-native';
+import { useEffect, useRef, useState } from 'react';
+import { ScrollView, StyleSheet, View, type LayoutRectangle } from 'react-native';
 import { IconButton } from '../../ui/IconButton';
 import { SPACE, TOUCH_TARGET } from '../../ui/theme';
 import type { Sessions } from '../Sessions';
@@ -16,12 +16,15 @@ interface Props {
 
 export const SessionTabs = observer(function SessionTabs({ sessions, stacked }: Props) {
   const strip = useRef<ScrollView>(null);
+  const [places, setPlaces] = useState<Record<string, LayoutRectangle>>({});
   const { shown } = sessions;
+  const place = shown && places[shown.id];
 
-  function scrollIntoView({ nativeEvent: { layout } }: LayoutChangeEvent): void {
-    const offset = Math.max((stacked ? layout.y : layout.x) - TOUCH_TARGET, 0);
-    strip.current?.scrollTo(stacked ? { y: offset } : { x: offset });
-  }
+  useEffect(() => {
+    // A little of the tab before stays in view, to show that there is one.
+    const before = (offset: number): number => Math.max(offset - TOUCH_TARGET, 0);
+    if (place) strip.current?.scrollTo({ x: before(place.x), y: before(place.y) });
+  }, [place]);
 
   const back = (
     <IconButton label="Back to hosts" icon={ChevronLeft} onPress={() => sessions.hide()} />
@@ -45,11 +48,12 @@ export const SessionTabs = observer(function SessionTabs({ sessions, stacked }: 
     >
       {sessions.all.map(session => (
         <SessionTab
-          // A tab that comes to the front is mounted anew, so that it reports where it is.
-          key={`${session.id} ${session === shown}`}
+          key={session.id}
           sessions={sessions}
           session={session}
-          onLayout={session === shown ? scrollIntoView : undefined}
+          onLayout={({ nativeEvent }) =>
+            setPlaces(all => ({ ...all, [session.id]: nativeEvent.layout }))
+          }
         />
       ))}
     </ScrollView>

@@ -99,6 +99,16 @@ test('the keyboard stays up while the bar is used', async () => {
   expect(await hasKeyboard(page)).toBe(true);
 });
 
+test('the keyboard comes back after a tap on a tab has taken the focus', async () => {
+  const { page, app } = await openPageAlone();
+  await app.open('b');
+
+  await page.tab.evaluate('document.activeElement.blur()');
+  await app.show('b');
+
+  expect(await hasKeyboard(page)).toBe(true);
+});
+
 test('a keyboard that was put away stays away in the next session', async () => {
   const { page, app } = await openPageAlone();
   await app.open('b');

@@ -1,6 +1,7 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 import { when } from 'mobx';
 import { HOME_WIFI } from '../../fakes/FakeNetworkStatus';
+import { startOpenSsh } from '../harness/ssh/startOpenSsh';
 import { waitUntil } from '../harness/waitUntil';
 import { inShell } from './inShell';
 import { IN_TMUX } from './tmux';
@@ -59,6 +60,14 @@ test('after the link has gone down, Reconnect lands in the tmux session that was
 
   await world.page.see(/^42/);
   expect(await world.page.rows()).toContain('set 0');
+});
+
+test("the server's login banner stays above the first prompt", async () => {
+  const banner = 'Staff only.\nBackups run at 2.\n';
+
+  const { page } = await inShell({ startServer: host => startOpenSsh(host, { banner }) });
+
+  expect((await page.rows()).slice(0, 2)).toEqual(['Staff only.', 'Backups run at 2.']);
 });
 
 test("the server's last lines stay on the screen", async () => {

@@ -47,7 +47,7 @@ describe('a megabyte pasted over Dropbear', () => {
   ])('arrives whole in %s', async (_name, command, sign, closingKeys) => {
     const { page, session, user } = await inShell({ startServer: startDropbear });
     page.tab.setDefaultTimeout(120_000);
-    await page.enter(`${command}; ${SAY_DONE}`);
+    await page.enter(`${command}; echo; ${SAY_DONE}`);
     await page.see(sign);
 
     await page.post(JSON.stringify({ kind: 'paste', id: session.id, text }));
