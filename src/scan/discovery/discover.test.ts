@@ -37,6 +37,14 @@ describe('what is listed', () => {
     expect(listed).toEqual([]);
   });
 
+  test('of a list of addresses, all that answer are listed and no others', async () => {
+    const only = Object.keys(hostsInARow(100, 70));
+
+    const { listed } = await fakeLan(hostsInARow(100, 80)).discover({ only });
+
+    expect(listed).toEqual(only);
+  });
+
   test('a device is marked when only mDNS shows that it is there', async () => {
     const services = [{ type: '_http._tcp' }];
     const lan = fakeLan({ [HOST]: { ...SILENT, services }, '192.168.1.9': { services } });

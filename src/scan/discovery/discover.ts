@@ -23,6 +23,8 @@ export interface DiscoveryOptions {
   serviceTypes: readonly string[];
   /** Ports beyond the quick ones, tried only on devices that are known to be there. */
   extraPorts: readonly number[];
+  /** Asks only these addresses, which are known to hold devices, instead of the whole range. */
+  only?: readonly string[];
   signal: AbortSignal;
   /** Called when a device first answers, and again as more is learnt of it. */
   onFinding(finding: Finding): void;
@@ -42,7 +44,8 @@ export async function discover(
   options: DiscoveryOptions,
 ): Promise<DiscoveryResult> {
   const { addresses, partial } = scanRange(options.link);
-  const discovery = new Discovery(new Run(deps, options.signal), new Set(addresses), options);
+  const run = new Run(deps, options.signal);
+  const discovery = new Discovery(run, new Set(options.only ?? addresses), options);
   return { ...(await discovery.scan()), partial };
 }
 
@@ -58,7 +61,9 @@ class Discovery {
     private readonly addresses: Set<string>,
     private readonly options: DiscoveryOptions,
   ) {
-    const network = { addressCount: addresses.size, gateway: options.link.gateway };
+    // That chosen addresses all answer is no sign of a middlebox.
+    const addressCount = options.only ? 0 : addresses.size;
+    const network = { addressCount, gateway: options.link.gateway };
     this.findings = new Findings(options.onFinding);
     this.ghosts = new GhostFilter(run, network, ip => this.onAnswer(ip));
     this.ports = new PortSweep(run, options.extraPorts, {
