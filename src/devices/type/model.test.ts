@@ -19,6 +19,19 @@ test("Apple's identifier reads as its product", () => {
   expect(announcedModel(announcement('_raop._tcp', { am: 'AudioAccessory5,1' }))).toBe('HomePod');
 });
 
+test("Apple's name for a board gives way to the product", () => {
+  const board = announcement('_device-info._tcp', { model: 'J305AP' });
+
+  expect(announcedModel(board, announcement('_raop._tcp', { am: 'AppleTV11,1' }))).toBe('Apple TV');
+});
+
+test.each([
+  ['_hue._tcp', { modelid: 'BSB002' }],
+  ['_hap._tcp', { md: 'BSB002' }],
+])('a known part number in %s reads as its product', (type, txt) => {
+  expect(announcedModel(announcement(type, txt))).toBe('Philips Hue Bridge');
+});
+
 test('a file server that borrows an icon is not an Xserve', () => {
   expect(announcedModel(announcement('_device-info._tcp', { model: 'Xserve' }))).toBeUndefined();
 });

@@ -39,6 +39,21 @@ const MODEL_SOURCES: ModelSource[] = [
 /** File servers claim the first three to get an icon in the Finder. The last is a set of speakers. */
 const NOT_A_MODEL = /^(Xserve|RackMac|MacSamba|Google Cast Group)$/;
 
+/** Apple's name for a circuit board, as in `J305AP`. Another record gives the product. */
+const APPLE_BOARD = /^[A-Z]\d+[a-z]?AP$/;
+
+/** Part numbers that say nothing to the device's owner. */
+const PRODUCT_NAMES = new Map([
+  ['BSB001', 'Philips Hue Bridge'],
+  ['BSB002', 'Philips Hue Bridge'],
+  ['BSB003', 'Philips Hue Bridge Pro'],
+  ['NL22', 'Nanoleaf Light Panels'],
+  ['NL29', 'Nanoleaf Canvas'],
+  ['NL42', 'Nanoleaf Shapes'],
+  ['NL52', 'Nanoleaf Elements'],
+  ['NL59', 'Nanoleaf Lines'],
+]);
+
 /** Apple's identifiers are a family and two numbers, as in `MacBookPro18,4`. */
 const APPLE_IDENTIFIER = /^([A-Za-z]+)\d+,\d+$/;
 const APPLE_FAMILIES = new Map([
@@ -75,9 +90,10 @@ function announcedModel(services: Announcement[]): string | undefined {
   const ownServices = services.filter(({ name }) => !name.includes(' @ '));
   for (const source of MODEL_SOURCES) {
     for (const { type, txt } of ownServices) {
-      const model = txt[source.modelKey];
-      if (type !== source.type || !model || NOT_A_MODEL.test(model)) continue;
-      return fullModel(source.makeKey ? txt[source.makeKey] : source.make, model);
+      const model = type === source.type && txt[source.modelKey];
+      if (!model || NOT_A_MODEL.test(model) || APPLE_BOARD.test(model)) continue;
+      const make = source.makeKey ? txt[source.makeKey] : source.make;
+      return PRODUCT_NAMES.get(model) ?? fullModel(make, model);
     }
   }
   return undefined;

@@ -11,6 +11,7 @@ export interface Sign {
 
 const MAX_QUOTE_LENGTH = 40;
 const MODEL_KEYS = ['model', 'am', 'rpmd', 'md', 'mn', 'vendor', 'manufacturer'];
+const WORD_JOINT = /([a-z]{2})([A-Z])/g;
 
 export const gateway: Sign = {
   ports: [],
@@ -44,26 +45,29 @@ export function service(...serviceTypes: string[]): Sign {
 
 /** A TXT record gives a make or model that fits. */
 export function model(pattern: RegExp): Sign {
-  return textSign('it says that it is', pattern, ({ services }) =>
-    services.flatMap(({ txt }) => MODEL_KEYS.map(key => txt[key])),
+  return textSign('it says that it is', ({ services }) =>
+    services
+      .flatMap(({ txt }) => MODEL_KEYS.flatMap(key => txt[key] ?? []))
+      .find(text => pattern.test(text)),
   );
 }
 
 export function banner(pattern: RegExp): Sign {
-  return textSign('it answers with', pattern, ({ banners }) => Object.values(banners));
+  return textSign('it answers with', ({ banners }) =>
+    Object.values(banners).find(text => pattern.test(text)),
+  );
 }
 
-/** The host name fits, leaving its domain aside, or the name of the device's web page does. */
 export function name(pattern: RegExp): Sign {
-  return textSign('it is named', pattern, ({ hostname, services }) => [
-    hostname?.split('.')[0],
-    services.find(each => each.type === '_http._tcp')?.name,
-  ]);
+  return textSign('it is named', evidence => namesIn(evidence).find(text => pattern.test(text)));
 }
 
-/** A name holds one of these words whole: `tv` fits `den-tv2`, and not `cctv`. */
+/** A name holds one of these words whole: `tv` fits `den-tv2` and `DenTV`, and not `cctv`. */
 export function nameWord(spacedWords: string): Sign {
-  return name(new RegExp(`(^|[^a-z])(${spacedWords.replaceAll(' ', '|')})([^a-z]|$)`, 'i'));
+  const pattern = new RegExp(`(^|[^a-z])(${spacedWords.replaceAll(' ', '|')})([^a-z]|$)`, 'i');
+  const fits = (text: string): boolean =>
+    pattern.test(text) || pattern.test(text.replace(WORD_JOINT, '$1 $2'));
+  return textSign('it is named', evidence => namesIn(evidence).find(fits));
 }
 
 export function both(first: Sign, second: Sign): Sign {
@@ -77,16 +81,18 @@ export function both(first: Sign, second: Sign): Sign {
   };
 }
 
-function textSign(
-  lead: string,
-  pattern: RegExp,
-  textsOf: (evidence: Evidence) => (string | undefined)[],
-): Sign {
+/** The host name without its domain, and the name of the device's web page. */
+function namesIn({ hostname, services }: Evidence): string[] {
+  const page = services.find(each => each.type === '_http._tcp');
+  return [hostname?.split('.')[0], page?.name].filter(text => text !== undefined);
+}
+
+function textSign(lead: string, fittingText: (evidence: Evidence) => string | undefined): Sign {
   return {
     ports: [],
     serviceTypes: [],
     seenIn(evidence) {
-      const text = textsOf(evidence).find(each => each && pattern.test(each));
+      const text = fittingText(evidence);
       return text && `${lead} “${oneLine(text, MAX_QUOTE_LENGTH)}”`;
     },
   };
