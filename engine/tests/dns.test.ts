@@ -65,7 +65,7 @@ test('the alias that leads to an address is listed before it', async () => {
 });
 
 test('a truncated answer is fetched again over TCP', async () => {
-  const records = await lookUp('nas.test', 'A', (_question, transport) =>
+  const records = await lookUp('nas.test', 'A', (_question, { transport }) =>
     transport === 'udp' ? { flags: TRUNCATED_RESPONSE } : { answers: [NAS] },
   );
 
@@ -73,10 +73,12 @@ test('a truncated answer is fetched again over TCP', async () => {
 });
 
 test.each([
-  ['name', { name: 'printer.test', type: 'A' }],
-  ['type', { name: 'nas.test', type: 'MX' }],
-])('an answer about another %s is not taken', async (_, question) => {
-  const servers = [await serveDns(() => ({ questions: [question], answers: [NAS] }))];
+  ['about another name', () => ({ questions: [{ name: 'printer.test', type: 'A' }] })],
+  ['about another type', () => ({ questions: [{ name: 'nas.test', type: 'MX' }] })],
+  ['without the question', () => ({ questions: [] })],
+  ['with another id', id => ({ id: id === 1 ? 2 : 1 })],
+])('an answer %s is not taken', async (_, fault) => {
+  const servers = [await serveDns((_question, { id }) => ({ answers: [NAS], ...fault(id) }))];
 
   const lookup = engine.dnsLookup('nas.test', 'A', { servers, timeoutMs: 300 });
 
@@ -86,7 +88,7 @@ test.each([
 test('an answer over TCP about another name is not taken', async () => {
   const stray = { questions: [{ name: 'printer.test', type: 'A' }], answers: [NAS] };
 
-  const lookup = lookUp('nas.test', 'A', (_question, transport) =>
+  const lookup = lookUp('nas.test', 'A', (_question, { transport }) =>
     transport === 'udp' ? { flags: TRUNCATED_RESPONSE } : stray,
   );
 

@@ -17,7 +17,16 @@ test('an unknown host key is reported with its fingerprint', async () => {
   expect(result).toEqual({ kind: 'hostKeyUnknown', hostKey: identify(RSA_KEY) });
 });
 
-test('a key other than the trusted one is reported as changed', async () => {
+test('another key of the trusted type is reported as changed', async () => {
+  const [trusted, other] = [await engine.keyGenerate(), await engine.keyGenerate()];
+  const { options } = await serveSsh({ hostKeys: [other.privateKey] });
+
+  const result = await engine.sshConnect({ ...options, trustedKey: identify(trusted.privateKey) });
+
+  expect(result).toEqual({ kind: 'hostKeyChanged', hostKey: identify(other.privateKey) });
+});
+
+test('a key of another type than the trusted one is reported as changed', async () => {
   const { privateKey } = await engine.keyGenerate();
   const { options } = await serveSsh({ hostKeys: [privateKey] });
 

@@ -118,6 +118,27 @@ describe('while the store is unavailable', () => {
     expect(store.isPro).toBe(true);
   });
 
+  test('Pro comes back within five minutes of the store doing so', async () => {
+    const { store, clock, purchases } = await userWith(LIFETIME, { online: false });
+    await clock.advance(8 * DAY);
+
+    purchases.available = true;
+    await clock.advance(5 * MINUTE);
+
+    expect(store.isPro).toBe(true);
+  });
+
+  test.each([
+    ['a renewing plan is only paused', RENEWING, true],
+    ['a cancelled plan has ended', CANCELLED, false],
+  ])('after the days of grace, %s', async (_, plan, isPaused) => {
+    const { store, clock } = await userWith(plan, { online: false });
+
+    await clock.advance(8 * DAY);
+
+    expect(store.isUnconfirmed).toBe(isPaused);
+  });
+
   test('a launch does not wait for an answer', async () => {
     const { purchases, restart } = await userWith(LIFETIME);
     purchases.restore = () => new Promise(() => undefined);
@@ -220,6 +241,24 @@ describe('while the store answers', () => {
     }
 
     expect(purchases.requests).toBe(2);
+  });
+
+  test('every return to the foreground asks while a checkout is open', async () => {
+    const { appState, purchases } = await userWith({ payment: 'atCheckout' });
+
+    appState.set('active');
+    appState.set('active');
+
+    expect(purchases.requests).toBe(2);
+  });
+
+  test.each(['tooManyTries', 'keychainFailed'])('a check that ends in %s has failed', async end => {
+    const { store, purchases } = await userWith(LIFETIME);
+    purchases.restore = async () => end;
+
+    await store.verify();
+
+    expect(store.check).toBe('failed');
   });
 
   test('a return to the foreground after the expiry asks once', async () => {

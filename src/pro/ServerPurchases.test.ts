@@ -72,6 +72,16 @@ describe.each([
   });
 });
 
+test('a kept code that the server does not know ends Pro', async () => {
+  const unknownCode = socket => socket.end(http(200, '{"kind":"unknownCode"}'));
+  const { platform, keepCode, updates } = await phoneWithServer(unknownCode);
+  await keepCode();
+
+  await platform.purchases.restore();
+
+  expect(updates).toEqual(['none']);
+});
+
 test('a slow answer does not undo a newer one', async () => {
   const { platform, asked, arrived, keepCode, updates } = await phoneWithServer();
   await keepCode();

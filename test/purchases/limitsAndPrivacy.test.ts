@@ -74,6 +74,14 @@ test('one client gets twenty new codes and no more', async () => {
   expect(store.stripe.ledger.all('customer')).toHaveLength(20);
 });
 
+test("one client's 120th request in a minute is its last", async () => {
+  const { code } = await store.buy('lifetime');
+  await ask(code, CLIENT);
+  await store.database.query(`UPDATE rate_limits SET points = 119 WHERE key LIKE 'requests:%'`);
+
+  expect([await ask(code, CLIENT), await ask(code, CLIENT)]).toEqual(['found', 'tooManyTries']);
+});
+
 test('the database holds neither a code nor a client address', async () => {
   const { code } = await store.buy('lifetime');
   await ask(WRONG_CODE, CLIENT);

@@ -34,6 +34,14 @@ test('coming back from a paid checkout turns Pro on', async () => {
   expect(entitlement.isPro).toBe(true);
 });
 
+test('a double tap on Buy opens one checkout', async () => {
+  const { purchase, platform } = await openApp();
+
+  await Promise.all([purchase.buy('lifetime'), purchase.buy('lifetime')]);
+
+  expect(platform.links.opened).toHaveLength(1);
+});
+
 test('an abandoned checkout leaves Pro off', async () => {
   const { entitlement, purchase } = await openApp();
 

@@ -2,7 +2,10 @@ import net from 'node:net';
 import * as dns from 'dns-packet';
 import { listen, LOOPBACK, openUdp } from './loopback';
 
-type Responder = (question: dns.Question | undefined, transport: 'udp' | 'tcp') => dns.Packet;
+type Responder = (
+  question: dns.Question | undefined,
+  request: { id: number | undefined; transport: 'udp' | 'tcp' },
+) => dns.Packet;
 
 /** Answers on one port by UDP and TCP, and gives the address with that port. */
 export async function serveDns(respond: Responder): Promise<string> {
@@ -10,7 +13,7 @@ export async function serveDns(respond: Responder): Promise<string> {
     type: 'response',
     id,
     questions,
-    ...respond(questions?.[0], transport),
+    ...respond(questions?.[0], { id, transport }),
   });
 
   const udp = await openUdp();

@@ -77,6 +77,15 @@ test.each([
   expect(await see(explanation)).toBeOnTheScreen();
 });
 
+test('a declined renewal comes with the way to mend it', async () => {
+  const purchases = new FakePurchases();
+  purchases.record({ payment: 'failed', subscription: 'renewing' });
+
+  await openPaywall(purchases);
+
+  expect(await see('Update payment method')).toBeOnTheScreen();
+});
+
 test('an unavailable store can be tried again', async () => {
   const purchases = new FakePurchases();
   purchases.available = false;
