@@ -76,7 +76,8 @@ export class Page {
 
   private show(view: PageView): void {
     const next = view.id === undefined ? undefined : this.panes.get(view.id);
-    const switching = this.front !== undefined && this.front !== next;
+    // After hiding or a dropped session, the app's bars or its banner have yet to go.
+    const sizeIsSettled = this.live && this.front !== next;
     this.leaveFront();
     this.front = next;
     this.live = view.live;
@@ -84,8 +85,7 @@ export class Page {
     if (next) {
       next.show(view);
       this.hiddenOutput.release(next).forEach(data => next.write(data));
-      // Otherwise the terminal may be coming back from hiding, and the app's bars have yet to go.
-      if (switching || !next.fitted) next.fit();
+      if (sizeIsSettled || !next.fitted) next.fit();
       else this.fitSoon();
     }
     this.placeKeyboard();

@@ -35,3 +35,19 @@ test('a hidden terminal keeps its size while the bars come and go', async () => 
 
   expect((await app.waitFor('resized', 2)).size).toEqual(before.size);
 });
+
+test("a live session is not resized by another session's disconnect banner", async () => {
+  const { page, app } = await openPageAlone({ height: 800 });
+  const before = await app.waitFor('resized', 1);
+  await page.tab.clock.install();
+  await page.tab.clock.pauseAt(Date.now() + 60_000);
+  await app.open('dropped');
+  await app.show('dropped', { live: false });
+  await page.tab.setViewportSize({ width: 390, height: 650 });
+
+  await app.show('a');
+  await page.tab.setViewportSize({ width: 390, height: 800 });
+  await page.tab.clock.resume();
+
+  expect(await app.waitFor('resized', 3)).toEqual(before);
+});
