@@ -1,8 +1,12 @@
 import type { Size, Snapshot } from '../../terminal-page/messages';
+import type { Clock } from '../platform/Clock';
 import type { PageChannel } from './PageChannel';
 
-/** A batch is up to 32 KB. Fewer would leave the page idle; more would delay a Ctrl-C. */
-const MAX_BATCHES_IN_FLIGHT = 4;
+/** The page is given about this much work. Less would leave it idle; more would delay a Ctrl-C. */
+const WORK_AHEAD_MS = 100;
+/** A batch is up to 32 KB. */
+const MIN_BATCHES_IN_FLIGHT = 2;
+const MAX_BATCHES_IN_FLIGHT = 16;
 
 /**
  * A session's output on its way to the page, in base64 that is never decoded here.
@@ -12,11 +16,13 @@ export class Output {
   private snapshot: Snapshot | undefined = undefined;
   private drawn: string[] = [];
   private readonly inFlight: string[] = [];
+  private lastDrawnAt: number[] = [];
   private onRoom: (() => void) | undefined = undefined;
 
   constructor(
     private readonly id: string,
     private readonly page: Pick<PageChannel, 'post'>,
+    private readonly clock: Pick<Clock, 'uptimeMs'>,
   ) {}
 
   /** Gives the page this session's terminal, with all that it has shown so far. */
@@ -29,8 +35,9 @@ export class Output {
 
   /** Waits while the page is behind. */
   async room(): Promise<void> {
-    if (this.inFlight.length < MAX_BATCHES_IN_FLIGHT) return;
-    await new Promise<void>(resolve => (this.onRoom = resolve));
+    while (this.inFlight.length >= this.batchesAllowed()) {
+      await new Promise<void>(resolve => (this.onRoom = resolve));
+    }
   }
 
   send(data: string): void {
@@ -40,6 +47,7 @@ export class Output {
 
   markDrawn(): void {
     this.drawn.push(...this.inFlight.splice(0, 1));
+    this.lastDrawnAt = [...this.lastDrawnAt, this.clock.uptimeMs()].slice(-MAX_BATCHES_IN_FLIGHT);
     this.onRoom?.();
   }
 
@@ -50,5 +58,10 @@ export class Output {
 
   closeInPage(): void {
     this.page.post({ kind: 'close', id: this.id });
+  }
+
+  private batchesAllowed(): number {
+    const since = this.clock.uptimeMs() - WORK_AHEAD_MS;
+    return Math.max(this.lastDrawnAt.filter(time => time > since).length, MIN_BATCHES_IN_FLIGHT);
   }
 }

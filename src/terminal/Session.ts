@@ -52,7 +52,7 @@ export class Session {
     private readonly deps: SessionDependencies,
   ) {
     this.startedAt = isoDate(deps.clock.now());
-    this.output = new Output(this.id, deps.page);
+    this.output = new Output(this.id, deps.page, deps.clock);
     this.output.openInPage(this.size);
     this.state = this.logIn(() => deps.onAbandoned(this));
     makeObservable<Session, 'become'>(this, {

@@ -18,10 +18,11 @@ async function regainWifi({ lan, platform }) {
   platform.networkStatus.changeTo([HOME_WIFI]);
 }
 
-async function reconnect(session) {
+async function reconnect({ page, session }) {
   await when(() => !session.isLive);
   session.reconnect();
   await when(() => session.isLive);
+  await page.tab.locator('textarea:focus').waitFor({ state: 'attached' });
 }
 
 test('a session outlives a Wi-Fi blip, with what was typed during it', async () => {
@@ -54,7 +55,7 @@ test('after the link has gone down, Reconnect lands in the tmux session that was
   await when(() => !world.session.isLive);
   await regainWifi(world);
 
-  await reconnect(world.session);
+  await reconnect(world);
   await world.page.see('set 0');
   await world.page.enter('echo $((kept + 1))');
 
@@ -87,7 +88,7 @@ test("after Reconnect, the server's size is the visible grid", async () => {
   await page.tab.setViewportSize({ width: 844, height: 300 });
   await waitUntil('the page has turned', () => session.size.cols > 80);
 
-  await reconnect(session);
+  await reconnect({ page, session });
   await page.enter('echo size $(stty size)');
 
   await page.see(/size \d/);
@@ -101,7 +102,7 @@ test('Reconnect leaves the screen and the mouse mode of a program that was cut o
   await page.see('F1Help');
   await server.restart();
 
-  await reconnect(session);
+  await reconnect({ page, session });
   await page.see('before 42');
   await page.finger.tap({ x: 100, y: 300 });
   await page.enter('echo after $((6 * 7))');
