@@ -3,6 +3,7 @@ import { HOUSEHOLD, PI } from '../../test/devices/hosts';
 import { loadHome, restart, scannedHome } from '../../test/devices/loadHome';
 import { FakeNetworkStatus, HOME_WIFI } from '../../test/fakes/FakeNetworkStatus';
 import { numberToIpv4 } from '../net/ipv4';
+import { encodeRecord } from '../storage/recordFormat';
 
 const IP = '192.168.1.20';
 const AT = '2027-01-07T12:00:00.000Z';
@@ -42,13 +43,37 @@ test('older scans are hidden again when Pro lapses', async () => {
   expect(home.history.scans).toHaveLength(5);
 });
 
-test('opening the history reads one page of records and no snapshot', async () => {
-  const home = await homeWithScans(50, { pro: true });
-  home.storage.recordsRead = 0;
+test('opening the history reads no more after many scans than after a page of them', async () => {
+  async function recordsReadToOpen(scanCount) {
+    const { history, storage } = await homeWithScans(scanCount, { pro: true });
+    storage.recordsRead = 0;
+    await history.readFirstPage();
+    return storage.recordsRead;
+  }
 
-  await home.history.readFirstPage();
+  expect(await recordsReadToOpen(60)).toBe(await recordsReadToOpen(20));
+});
 
-  expect(home.storage.recordsRead).toBe(20);
+test('opening the history does not list the keys of every scan', async () => {
+  const { storage } = await homeWithScans(3);
+  const getAllKeys = jest.fn();
+  const open = name => ({ ...storage.open(name), ...(name === 'scans' && { getAllKeys }) });
+  const home = await loadHome({}, { storage: { open } });
+
+  expect(idsOf(await home.scans())).toEqual(['3', '2', '1']);
+  expect(getAllKeys).not.toHaveBeenCalled();
+});
+
+test.each([
+  ['damaged', 'not a record'],
+  ['behind', encodeRecord('1')],
+])('no scan is written over when the number of the latest is %s', async (_flaw, latest) => {
+  const home = await homeWithScans(3);
+  await home.storage.open('lastScans').setMany({ latest });
+
+  await recordScan(home);
+
+  expect(idsOf(await home.scans())).toEqual(['4', '3', '2', '1']);
 });
 
 test('pages join up without a gap when a scan is added between them', async () => {
