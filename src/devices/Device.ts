@@ -1,12 +1,7 @@
 import { z } from 'zod';
+import { announcementSchema } from './announcements';
 import { portResultSchema } from './PortResult';
 import { LIKELY_TYPES } from './type/likelyType';
-
-const announcementSchema = z.object({
-  type: z.string(),
-  name: z.string(),
-  txt: z.record(z.string(), z.string()),
-});
 
 export const deviceSchema = z.object({
   id: z.string(),

@@ -1,6 +1,6 @@
 import { PI } from '../../test/devices/hosts';
 import { loadHome, scannedHome } from '../../test/devices/loadHome';
-import { MOBILE_DATA } from '../../test/fakes/FakeNetworkStatus';
+import { HOME_WIFI, MOBILE_DATA } from '../../test/fakes/FakeNetworkStatus';
 import { openPortsOf, titleOf } from './Device';
 
 const IP = '192.168.1.20';
@@ -70,6 +70,15 @@ describe('a removed device', () => {
     expect(home.deviceAt(IP).firstSeen > removed.firstSeen).toBe(true);
     expect(await home.eventsAt(IP)).toEqual(['new']);
   });
+
+  test('is not brought back with its name by a scan that was running', async () => {
+    const home = await proHome();
+    await home.rename(IP, 'Lab Pi');
+
+    await home.scanWhile(() => home.devices.editor.remove(home.deviceAt(IP).id));
+
+    expect(home.deviceAt(IP).customName).toBeUndefined();
+  });
 });
 
 describe('a port scan', () => {
@@ -104,6 +113,28 @@ describe('a port scan', () => {
     const home = await proHome();
 
     await home.devices.savePortScan(IP, [{ port: 22, state: 'filtered' }]);
+
+    expect(openPortsOf(home.deviceAt(IP))).toEqual([22]);
+  });
+
+  test("of a stranger at an offline device's address changes nothing", async () => {
+    const home = await proHome();
+    await home.scanWith({});
+    const offline = home.deviceAt(IP);
+
+    await home.devices.savePortScan(IP, [GRAFANA, { port: 22, state: 'closed' }]);
+
+    expect(home.deviceAt(IP)).toEqual(offline);
+  });
+
+  test('made during a scan of another network is not saved to this one', async () => {
+    const home = await proHome();
+    await home.connectTo({ ...HOME_WIFI, gateway: '192.168.1.254' });
+
+    await home.scanWhile(() => {
+      void home.devices.savePortScan(IP, [GRAFANA]);
+      return home.connectTo(HOME_WIFI);
+    });
 
     expect(openPortsOf(home.deviceAt(IP))).toEqual([22]);
   });

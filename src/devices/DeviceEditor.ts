@@ -6,6 +6,7 @@ import type { PortFinding } from '../scan/discovery/Finding';
 import { isoDate } from '../time/timeText';
 import { described } from './described';
 import { holdersByIp } from './Device';
+import { showsNoKnownPort } from './identity/isAnotherDevice';
 import type { Inventory } from './Inventory';
 import type { KnownNetworks } from './networks/KnownNetworks';
 import { mergePorts } from './PortResult';
@@ -52,10 +53,14 @@ export class DeviceEditor {
   async savePortScan(ip: string, results: readonly PortFinding[]): Promise<void> {
     const { clock, inventory, networks, scanner } = this.deps;
     // Who has the address is settled only when a running scan has been merged.
-    if (scanner.draft) await when(() => !scanner.draft);
+    const { draft } = scanner;
+    if (draft) await when(() => !scanner.draft);
+    if (draft?.scan.phoneHasLeft) return;
     const device = networks.current && holdersByIp(inventory.on(networks.current.id)).get(ip);
     // A device that is switched off times out on every port, which says nothing about them.
     if (!device || results.every(({ state }) => state === 'filtered')) return;
+    const mayBeStranger = !device.online && showsNoKnownPort(device, results);
+    if (mayBeStranger) return;
     const lastSeen = isoDate(clock.now());
     const ports = mergePorts(device.ports, results, lastSeen);
     await inventory.save([described({ ...device, ports, online: true, lastSeen })]);

@@ -4,6 +4,7 @@ import type { Records } from '../storage/Records';
 import { transitionOf } from './activity/DeviceEvent';
 import type { EventLog } from './activity/EventLog';
 import { deviceSchema, type Device } from './Device';
+import type { Merge } from './merge/ScanMerger';
 
 /** The known devices of every network. A change shows at once and is then written to storage. */
 export class Inventory {
@@ -45,6 +46,10 @@ export class Inventory {
     // Some may have been removed while they were being written.
     await this.events.log(transitions.filter(({ deviceId }) => this.byId.has(deviceId)));
     return wasSaved;
+  }
+
+  async saveMerge({ devices, duplicates }: Merge): Promise<void> {
+    await Promise.all([this.remove(duplicates.map(({ id }) => id)), this.save(devices)]);
   }
 
   /** Moves `lastSeen` in memory only, so that a quiet monitoring round writes nothing. */

@@ -1,3 +1,4 @@
+import { z } from 'zod';
 import { oneLine } from '../net/networkText';
 import type { Announcement } from './type/Evidence';
 
@@ -5,6 +6,16 @@ import type { Announcement } from './type/Evidence';
 const MAX_ANNOUNCEMENTS = 24;
 const MAX_TXT_ENTRIES = 48;
 const MAX_TXT_KEY_LENGTH = 32;
+
+export const announcementSchema = z.object({
+  type: z.string(),
+  name: z.string(),
+  txt: z.record(z.string(), z.string()),
+  /** The last scan heard the device's other services, but not this one. */
+  wasMissed: z.boolean().optional(),
+});
+
+type Kept = z.infer<typeof announcementSchema>;
 
 /** The services as they are kept: bounded in number and size, each text one visible line. */
 export function cleanAnnouncements(services: readonly Announcement[]): Announcement[] {
@@ -16,17 +27,24 @@ export function cleanAnnouncements(services: readonly Announcement[]): Announcem
   });
 }
 
-/** The fresh announcements, and the known ones of types that were not heard this time. */
-export function mergeAnnouncements(known: Announcement[], fresh: Announcement[]): Announcement[] {
+/** The fresh announcements, and the known ones of other types until they are missed twice. */
+export function mergeAnnouncements(
+  known: Kept[],
+  fresh: Announcement[],
+  scan: { completed: boolean },
+): Kept[] {
   const heard = new Set(fresh.map(({ type }) => type));
-  return bounded([...fresh, ...known.filter(({ type }) => !heard.has(type))]);
+  const unheard = known.filter(({ type }) => !heard.has(type));
+  if (!scan.completed || fresh.length === 0) return bounded([...fresh, ...unheard]);
+  const missedOnce = unheard.filter(({ wasMissed }) => !wasMissed);
+  return bounded([...fresh, ...missedOnce.map(each => ({ ...each, wasMissed: true }))]);
 }
 
 /**
  * Answers arrive in any order, so they are sorted to give a device the same name in every scan.
  * One of each type goes first, so that many of one type crowd out no other.
  */
-function bounded(services: readonly Announcement[]): Announcement[] {
+function bounded(services: readonly Kept[]): Kept[] {
   const sorted = [...services].sort((a, b) => (a.type + a.name < b.type + b.name ? -1 : 1));
   const firsts = sorted.filter(({ type }, index) => type !== sorted[index - 1]?.type);
   return [...new Set([...firsts, ...sorted])].slice(0, MAX_ANNOUNCEMENTS);

@@ -12,6 +12,7 @@ import { DeviceList, type Suggestion } from './list/DeviceList';
 import { Monitor, type MonitorSettings } from './monitoring/Monitor';
 import { KnownNetworks } from './networks/KnownNetworks';
 import type { ScanHistory } from './scanning/ScanHistory';
+import { ScanJournal } from './scanning/ScanJournal';
 import { Scanner } from './scanning/Scanner';
 
 export interface Devices {
@@ -43,7 +44,8 @@ export function createDevices(deps: Dependencies): Devices {
   const events = new EventLog(deps.records, deps.clock);
   const inventory = new Inventory(deps.records, events);
   const networks = new KnownNetworks(deps.records, deps.network);
-  const scanner = new Scanner({ ...deps, inventory, networks });
+  const journal = new ScanJournal(deps.records, inventory, networks);
+  const scanner = new Scanner({ ...deps, inventory, journal, networks });
   const shared = { ...deps, inventory, networks, scanner };
   const list = new DeviceList(shared);
   const editor = new DeviceEditor(shared);
@@ -64,10 +66,11 @@ export function createDevices(deps: Dependencies): Devices {
       // Monitoring starts as soon as its network is known, so the devices come first.
       await inventory.load();
       await networks.load();
+      await journal.recover();
     },
     async clear() {
       await scanner.clear();
-      await Promise.all([networks.clear(), inventory.clear()]);
+      await Promise.all([journal.clear(), networks.clear(), inventory.clear()]);
       list.showAll();
     },
     dispose() {

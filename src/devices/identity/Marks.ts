@@ -1,3 +1,5 @@
+import { isFactoryName } from './hostnames';
+
 /** What a known device and a sighting are compared by. */
 export interface Marks {
   ip: string;
@@ -6,13 +8,9 @@ export interface Marks {
   stableIds: string[];
 }
 
-/** Whole families of devices go by these, numbered in the order in which they join. */
-const FACTORY_NAME = /^(android|espressif|linux|localhost|none)(-\d+)?\.local$/;
-
 /** The mDNS host name, if it is one that can be followed from one address to another. */
 export function distinctName({ mdnsName }: Marks): string | undefined {
-  const name = mdnsName?.toLowerCase();
-  return name && !FACTORY_NAME.test(name) ? name : undefined;
+  return mdnsName && !isFactoryName(mdnsName) ? mdnsName.toLowerCase() : undefined;
 }
 
 /** Whether it would be recognised at any address. */

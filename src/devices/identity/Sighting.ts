@@ -1,18 +1,32 @@
+import { z } from 'zod';
 import { oneLine } from '../../net/networkText';
 import type { Finding } from '../../scan/discovery/Finding';
-import { cleanAnnouncements } from '../announcements';
-import type { Announcement } from '../type/Evidence';
+import { announcementSchema, cleanAnnouncements } from '../announcements';
 import { stableIdsIn } from './stableIds';
 
 const MAX_HOSTNAME_LENGTH = 253;
 
-/** A finding whose text is fit to show and to store. */
-export interface Sighting extends Omit<Finding, 'services'> {
-  announcements: Announcement[];
-  stableIds: string[];
+const triedPortSchema = z.object({
+  port: z.number(),
+  state: z.enum(['open', 'closed', 'filtered']),
+  banner: z.string().optional(),
+});
+
+export const sightingSchema = z.object({
+  ip: z.string(),
+  isPhone: z.boolean(),
+  onlyByMdns: z.boolean(),
+  mdnsName: z.string().optional(),
+  dnsName: z.string().optional(),
+  ports: z.array(triedPortSchema),
+  announcements: z.array(announcementSchema),
+  stableIds: z.array(z.string()),
   /** The id that its device gets if it turns out to be a new one. */
-  idIfNew: string;
-}
+  idIfNew: z.string(),
+});
+
+/** A finding whose text is fit to show and to store. */
+export type Sighting = z.infer<typeof sightingSchema>;
 
 export function sightingOf({ services, ...finding }: Finding, idIfNew: string): Sighting {
   const announcements = cleanAnnouncements(services);

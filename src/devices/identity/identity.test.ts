@@ -1,5 +1,5 @@
 import { PI, STREAMER, TABLET } from '../../../test/devices/hosts';
-import { scannedHome } from '../../../test/devices/loadHome';
+import { loadHome, scannedHome } from '../../../test/devices/loadHome';
 
 const HERE = '192.168.1.20';
 const THERE = '192.168.1.35';
@@ -13,6 +13,10 @@ async function homeWithMine(host) {
 
 function caster(id, mdnsName) {
   return { open: [8009], mdnsName, services: [{ type: '_googlecast._tcp', txt: { id } }] };
+}
+
+function privatePhone(start) {
+  return { ...TABLET, mdnsName: `${start}-1111-4222-8333-444455556666.local` };
 }
 
 describe('a device that moves to another address', () => {
@@ -82,6 +86,10 @@ describe('what answers at a known address', () => {
       { mdnsName: 'plug.local', services: [{ type: '_shelly._tcp' }] },
       { mdnsName: 'strip.local', services: [{ type: '_wled._tcp' }] },
     ],
+    ["another phone's name", TABLET, { ...TABLET, mdnsName: 'guest.local' }],
+    ["another phone's DNS name", { dnsName: 'Pixel-9.lan' }, { dnsName: 'Galaxy-S24.lan' }],
+    ['a name and ports where there were neither', {}, STREAMER],
+    ['no name, and ports where there were none', { mdnsName: 'scale.local' }, { open: [62078] }],
   ])('is another device if it has %s', async (_signs, before, after) => {
     const home = await homeWithMine(before);
     const mine = home.deviceAt(HERE);
@@ -100,6 +108,18 @@ describe('what answers at a known address', () => {
     ['its name but other ports', PI, { ...PI, open: [80] }],
     ['only its DNS name, as in standby', { ...STREAMER, dnsName: 'tv.lan' }, { dnsName: 'tv.lan' }],
     ['nothing to tell it from the last', { open: [22] }, { open: [80] }],
+    ["its phone's name with a number added", TABLET, { ...TABLET, mdnsName: 'tablet-2.local' }],
+    ['a new private name', privatePhone('0a1b2c3d'), privatePhone('9f8e7d6c')],
+    [
+      "Android's new private name",
+      { mdnsName: 'Android_K3J9X2QD.local' },
+      { mdnsName: 'Android_7PL0ZM4A.local' },
+    ],
+    [
+      "other ports and a new router's domain",
+      { open: [22], dnsName: 'lab.lan' },
+      { open: [22, 80], dnsName: 'lab.fritz.box' },
+    ],
   ])('is the same device if it has %s', async (_signs, before, after) => {
     const home = await homeWithMine(before);
 
@@ -119,13 +139,16 @@ test('a name that several devices share is not followed to a new address', async
   expect(home.deviceAt(THERE).customName).toBeUndefined();
 });
 
-test('a name that every Android phone has is not followed to a new address', async () => {
-  const home = await homeWithMine({ mdnsName: 'Android-2.local' });
+test.each(['Android-2.local', 'iPhone.local'])(
+  'the factory name %s is not followed to a new address',
+  async mdnsName => {
+    const home = await homeWithMine({ mdnsName });
 
-  await home.scanWith({ [THERE]: { mdnsName: 'Android-2.local' } });
+    await home.scanWith({ [THERE]: { mdnsName } });
 
-  expect(home.deviceAt(THERE).customName).toBeUndefined();
-});
+    expect(home.deviceAt(THERE).customName).toBeUndefined();
+  },
+);
 
 test('a machine with two interfaces keeps a row for each', async () => {
   const home = await scannedHome({ [HERE]: STREAMER, [THERE]: STREAMER });
@@ -161,4 +184,23 @@ test('nameless devices behind an extender stay apart over repeated scans', async
 
   expect(first).toHaveLength(3);
   expect(home.listed).toMatchObject(first);
+});
+
+test('a scan that is stopped before a stranger has shown its ports passes no name to it', async () => {
+  const home = await homeWithMine(STREAMER);
+  home.hosts.set(HERE, { ...TABLET, drops: ({ kind }) => kind === 'tcp' });
+  await home.scanWhile(() => home.devices.scanner.stop(), 300);
+
+  await home.scanWith({ [HERE]: TABLET });
+
+  expect(home.deviceAt(HERE).customName).toBeUndefined();
+});
+
+test('a device that a stopped scan only glimpsed gets no second row', async () => {
+  const home = await loadHome({ [HERE]: { otherPorts: 'filtered' } });
+  await home.scanWhile(() => home.devices.scanner.stop(), 300);
+
+  await home.scanWith({ [HERE]: STREAMER });
+
+  expect(home.listed).toHaveLength(1);
 });

@@ -10,8 +10,11 @@ export type Matches = Map<Sighting, Device>;
 type Clue = (marks: Marks) => string[];
 
 const thisPhone: Clue = ({ isPhone }) => (isPhone ? ['phone'] : []);
-const stableId: Clue = ({ stableIds }) => stableIds;
-const name: Clue = marks => [distinctName(marks)].filter(each => each !== undefined);
+const stableId: Clue = ({ isPhone, stableIds }) => (isPhone ? [] : stableIds);
+const name: Clue = marks => {
+  const distinct = distinctName(marks);
+  return distinct && !marks.isPhone ? [distinct] : [];
+};
 const address: Clue = ({ ip }) => [ip];
 
 function both(first: Clue, second: Clue): Clue {
@@ -51,7 +54,7 @@ export function matchByIdOrName(known: readonly Device[], sightings: readonly Si
     for (const [key, [sighting, rival]] of groupedBy(clue, sightingsLeft)) {
       if (!sighting || rival || matches.has(sighting)) continue;
       const [device, another] = (devicesByKey.get(key) ?? []).filter(
-        each => devicesLeft.has(each) && canBeOne(each, sighting),
+        each => devicesLeft.has(each) && !idsConflict(each.stableIds, sighting.stableIds),
       );
       if (!device || another) continue;
       matches.set(sighting, device);
@@ -65,11 +68,6 @@ export function matchByIdOrName(known: readonly Device[], sightings: readonly Si
 export function unmatched(known: readonly Device[], matches: Matches): Device[] {
   const matched = new Set(matches.values());
   return known.filter(device => !matched.has(device));
-}
-
-function canBeOne(device: Device, sighting: Sighting): boolean {
-  if (device.isPhone || sighting.isPhone) return device.isPhone && sighting.isPhone;
-  return !idsConflict(device.stableIds, sighting.stableIds);
 }
 
 function groupedBy<Item extends Marks>(clue: Clue, items: Iterable<Item>): Map<string, Item[]> {

@@ -1,4 +1,4 @@
-import { PI, STREAMER } from '../../../test/devices/hosts';
+import { PI, STREAMER, TABLET } from '../../../test/devices/hosts';
 import { scannedHome } from '../../../test/devices/loadHome';
 import { FakeNetworkStatus, HOME_WIFI } from '../../../test/fakes/FakeNetworkStatus';
 import { openPortsOf, titleOf } from '../Device';
@@ -43,11 +43,23 @@ test('a missed mDNS answer erases no name, model or service', async () => {
   });
 });
 
-test('a service that a device has stopped announcing is dropped', async () => {
+test('one missed service among several erases no name or model', async () => {
+  const spotify = { type: '_spotify-connect._tcp' };
+  const home = await scannedHome({
+    [IP]: { ...STREAMER, services: [...STREAMER.services, spotify] },
+  });
+
+  await home.scanWith({ [IP]: { ...STREAMER, services: [spotify] } });
+
+  expect(home.deviceAt(IP)).toMatchObject({ friendlyName: 'Den TV', model: 'Chromecast' });
+});
+
+test('a service that two scans in a row have missed is dropped', async () => {
   const services = [...PI.services, { type: '_smb._tcp' }];
   const home = await scannedHome({ [IP]: { ...PI, services } });
 
   home.hosts.set(IP, PI);
+  await home.scan();
   await home.scan();
 
   expect(home.deviceAt(IP).services).toEqual(['_ssh._tcp']);
@@ -60,6 +72,30 @@ test('a sleeping device that answers only mDNS keeps its ports', async () => {
   await home.scan();
 
   expect(openPortsOf(home.deviceAt(IP))).toEqual([8009]);
+});
+
+test('a dozing phone that answers only ping stays a phone', async () => {
+  const home = await scannedHome({ [IP]: { open: [62078] } });
+
+  await home.scanWith({ [IP]: { otherPorts: 'filtered' } });
+
+  expect(home.deviceAt(IP).likelyType).toBe('phone');
+});
+
+test('a port that a new firewall hides is no longer open', async () => {
+  const home = await scannedHome({ [IP]: { open: [22] } });
+
+  await home.scanWith({ [IP]: { otherPorts: 'filtered' } });
+
+  expect(openPortsOf(home.deviceAt(IP))).toEqual([]);
+});
+
+test("a private mDNS name gives way to the router's readable one", async () => {
+  const mdnsName = '0a1b2c3d-1111-4222-8333-444455556666.local';
+
+  const home = await scannedHome({ [IP]: { ...TABLET, mdnsName, dnsName: 'kitchen-ipad.lan' } });
+
+  expect(titleOf(home.deviceAt(IP))).toBe('kitchen-ipad.lan');
 });
 
 test('the phone is listed as this phone', async () => {

@@ -1,19 +1,14 @@
 import { HOUSEHOLD, PI, TABLET } from '../../../test/devices/hosts';
 import { loadHome, restart, scannedHome } from '../../../test/devices/loadHome';
+import {
+  INTERVAL_SEC,
+  monitor,
+  monitoredHome,
+  waitRounds,
+} from '../../../test/devices/monitoredHome';
 import { HOME_WIFI, MOBILE_DATA } from '../../../test/fakes/FakeNetworkStatus';
 
 const IP = '192.168.1.20';
-const INTERVAL_SEC = 60;
-
-/** Starts monitoring, and lets the first round pass. */
-async function monitor(home) {
-  await home.devices.monitor.setOn(true);
-  await home.wait(INTERVAL_SEC / 2);
-  return home;
-}
-
-const monitoredHome = async (hosts = HOUSEHOLD) => monitor(await scannedHome(hosts, { pro: true }));
-const waitRounds = (home, count) => home.wait(count * INTERVAL_SEC);
 
 async function powerOffFor(home, rounds) {
   home.hosts.delete(IP);

@@ -45,10 +45,10 @@ export class Monitor {
         () => this.plan,
         plan => this.follow(plan),
       ),
-      // A scan is newer evidence than any miss before it.
+      // A scan is newer evidence than any round before it.
       reaction(
         () => deps.scanner.draft,
-        () => this.rounds.forgetMisses(),
+        () => this.rounds.startAfresh(),
       ),
     ];
   }
@@ -62,7 +62,7 @@ export class Monitor {
   }
 
   setOn(monitoring: boolean): Promise<boolean> {
-    this.rounds.forgetMisses();
+    this.rounds.startAfresh();
     return this.deps.settings.update({ monitoring });
   }
 
@@ -90,6 +90,7 @@ export class Monitor {
   /** Rounds start at a fixed rate, however long each takes. One that overruns skips a turn. */
   private startRounds({ link, network, intervalSec }: Plan): Cancel {
     const stopper = new AbortController();
+    const watch = { link, network, signal: stopper.signal };
     let cancelTimer: Cancel;
     let isBusy = false;
 
@@ -97,7 +98,7 @@ export class Monitor {
       cancelTimer = this.deps.clock.after(intervalSec * 1000, () => void takeTurn());
       if (isBusy) return;
       isBusy = true;
-      const problem = await this.rounds.run({ link, network, signal: stopper.signal });
+      const problem = await this.rounds.run(watch);
       runInAction(() => (this.problem = problem));
       isBusy = false;
     };

@@ -7,7 +7,8 @@ import { isoDate } from '../../time/timeText';
 import { holdersByIp, openPortsOf, type Device } from '../Device';
 import type { Inventory } from '../Inventory';
 import type { Network } from '../networks/Network';
-import { hasSeveralLandmarks, isLandmark } from '../networks/recognise';
+import { hasSeveralLandmarks, isLandmark, SEVERAL } from '../networks/recognise';
+import { findDisplaced } from './findDisplaced';
 
 const MAY_BE_ELSEWHERE = 'None of your known devices answers. Tap Scan to check the network.';
 
@@ -28,6 +29,10 @@ type Answers = { answered: Device[]; silent: Device[]; problem?: string };
 /** Asks the known devices whether they are there. Two misses in a row mark one offline. */
 export class Rounds {
   private readonly missedLastTime = new Set<string>();
+  /** Offline devices at whose address another one answers. */
+  private readonly displaced = new Set<string>();
+  /** The watch in which a landmark has answered. It ends when the phone's link changes. */
+  private confirmedWatch: Watch | undefined = undefined;
 
   constructor(private readonly deps: RoundDependencies) {}
 
@@ -43,14 +48,19 @@ export class Rounds {
     return (await this.checkOnline(watch, online)) ?? (await this.checkOffline(watch, offline));
   }
 
-  forgetMisses(): void {
+  startAfresh(): void {
     this.missedLastTime.clear();
+    this.displaced.clear();
   }
 
   private async checkOnline(watch: Watch, devices: Device[]): Promise<string | undefined> {
     const { clock, inventory } = this.deps;
     const { answered, silent, problem } = await this.ask(watch, devices);
-    if (hasSeveralLandmarks(silent) && !answered.some(isLandmark)) return MAY_BE_ELSEWHERE;
+    if (answered.some(isLandmark)) this.confirmedWatch = watch;
+    const isCutOff = answered.length === 0 && silent.length >= SEVERAL;
+    if (isCutOff || (hasSeveralLandmarks(silent) && !this.isSureOfSite(watch))) {
+      return MAY_BE_ELSEWHERE;
+    }
 
     const gone = silent.filter(({ id }) => this.missedLastTime.has(id));
     silent.forEach(({ id }) => this.missedLastTime.add(id));
@@ -60,11 +70,32 @@ export class Rounds {
     return problem;
   }
 
+  /** Another site can have the same subnet and gateway. */
+  private isSureOfSite(watch: Watch): boolean {
+    const { link, network } = watch;
+    return watch === this.confirmedWatch || network.ssids.some(ssid => ssid === link.ssid);
+  }
+
   private async checkOffline(watch: Watch, devices: Device[]): Promise<string | undefined> {
-    const { answered, problem } = await this.ask(watch, devices);
-    const lastSeen = isoDate(this.deps.clock.now());
-    await this.deps.inventory.save(answered.map(device => ({ ...device, online: true, lastSeen })));
+    const { answered, silent, problem } = await this.ask(watch, devices);
+    silent.forEach(({ id }) => this.displaced.delete(id));
+    const returning = answered.filter(({ id }) => !this.displaced.has(id));
+    if (returning.length > 0) await this.bringBack(watch, returning);
     return problem;
+  }
+
+  /** While a device is away, the router may give its address to another. */
+  private async bringBack({ link, network, signal }: Watch, returning: Device[]): Promise<void> {
+    const { clock, inventory } = this.deps;
+    const known = inventory.on(network.id);
+    const displaced = await findDisplaced(this.deps, { link, signal, returning, known });
+    if (!displaced) return;
+    displaced.forEach(id => this.displaced.add(id));
+    const backIds = returning.map(({ id }) => id).filter(id => !this.displaced.has(id));
+    const lastSeen = isoDate(clock.now());
+    await inventory.save(
+      this.asTheyAreNow(backIds).map(device => ({ ...device, online: true, lastSeen })),
+    );
   }
 
   private async ask({ link, network, signal }: Watch, devices: Device[]): Promise<Answers> {

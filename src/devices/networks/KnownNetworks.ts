@@ -28,6 +28,10 @@ export class KnownNetworks {
     return this.networks[0];
   }
 
+  get(id: string): Network | undefined {
+    return this.networks.find(network => network.id === id);
+  }
+
   presumedFor(link: Link): Network {
     return this.candidatesFor(link)[0] ?? this.newFor(link);
   }
@@ -50,9 +54,8 @@ export class KnownNetworks {
   /** A network for this link with an id that no lookalike has. */
   newFor(link: Link): Network {
     const network = networkOf(link);
-    const taken = new Set(this.networks.map(({ id }) => id));
     let { id } = network;
-    for (let count = 2; taken.has(id); count++) id = `${network.id}-${count}`;
+    for (let count = 2; this.get(id); count++) id = `${network.id}-${count}`;
     return { ...network, id };
   }
 

@@ -59,6 +59,18 @@ describe('on the same subnet and gateway', () => {
     expect(home.devices.scanner.state.kind).toBe('ended');
   });
 
+  test('phones that have changed their private names raise no question', async () => {
+    const phonesNamed = word =>
+      Object.fromEntries(
+        [1, 2, 3].map(n => [`192.168.1.7${n}`, { mdnsName: `Android_${word}${n}.local` }]),
+      );
+    const home = await scannedHome(phonesNamed('K3J9X2Q'));
+
+    await home.scanWith(phonesNamed('7PL0ZM4'));
+
+    expect(home.devices.scanner.state.kind).toBe('ended');
+  });
+
   test('a stopped scan that met no known device neither asks nor merges', async () => {
     const home = await scannedHome(HOUSEHOLD);
     const before = home.listed;
@@ -103,6 +115,33 @@ describe('on the same subnet and gateway', () => {
     await home.scanWith(HOUSEHOLD);
 
     expect(idsIn(home)).toEqual(ids);
+  });
+});
+
+describe('a question that is still open when the phone leaves', () => {
+  async function homeAfterLeaving() {
+    const home = await scannedHome(HOUSEHOLD);
+    await home.scanWith(OFFICE);
+    await home.connectTo(MOBILE_DATA);
+    return home;
+  }
+
+  test('is not asked of the next network', async () => {
+    const home = await homeAfterLeaving();
+
+    await home.connectTo(HOME_WIFI);
+
+    expect(home.devices.scanner.state.kind).toBe('ended');
+    expect(home.listed).toHaveLength(4);
+  });
+
+  test('ends its scan as failed, with what it found', async () => {
+    const home = await homeAfterLeaving();
+
+    const { snapshot } = await home.openLatestScan();
+
+    expect(snapshot.status).toBe('failed');
+    expect(snapshot.devices).toHaveLength(3);
   });
 });
 

@@ -1,11 +1,12 @@
 import type { Device } from '../Device';
+import { lastingName } from '../identity/hostnames';
 import { isIdentified } from '../identity/Marks';
 import { matchByIdOrName } from '../identity/matchSightings';
 import type { Sighting } from '../identity/Sighting';
 import type { Network } from './Network';
 
 /** Fewer than this may well all be switched off at once. */
-const SEVERAL = 3;
+export const SEVERAL = 3;
 
 export interface Site {
   network: Network;
@@ -30,7 +31,9 @@ export function recognise(sites: Site[], sightings: readonly Sighting[]): Networ
 
 /** A device by which its site can be recognised. The phone goes wherever the user does. */
 export function isLandmark(device: Device): boolean {
-  return isIdentified(device) && !device.isPhone;
+  const willBeKnownLater =
+    device.stableIds.length > 0 || lastingName(device.mdnsName) !== undefined;
+  return isIdentified(device) && willBeKnownLater && !device.isPhone;
 }
 
 export function hasSeveralLandmarks(devices: readonly Device[]): boolean {

@@ -59,6 +59,10 @@ export class Scan {
     });
   }
 
+  get phoneHasLeft(): boolean {
+    return !isSameLink(this.link, this.deps.network.link);
+  }
+
   async run(): Promise<ScanEnd> {
     const watchers = this.watchForInterruptions();
     const result = await discover(this.deps, {
@@ -88,14 +92,13 @@ export class Scan {
   }
 
   private watchForInterruptions(): Cancel[] {
-    const { appState, network } = this.deps;
     return [
       when(
-        () => !isSameLink(this.link, network.link),
+        () => this.phoneHasLeft,
         () => this.interrupt(NETWORK_CHANGED),
       ),
       // A suspended app hears no answers, so every device would seem to be gone.
-      appState.onChange(visibility => {
+      this.deps.appState.onChange(visibility => {
         if (visibility === 'background') this.interrupt(WENT_TO_BACKGROUND);
       }),
     ];

@@ -7,8 +7,10 @@ import type { Inventory } from '../Inventory';
 import { ScanMerger, type Merge } from '../merge/ScanMerger';
 import type { KnownNetworks } from '../networks/KnownNetworks';
 import { namedAfter, networkName, type Network } from '../networks/Network';
+import { recognise } from '../networks/recognise';
 import type { Scan, ScanEnd } from './Scan';
 import type { ScanHistory, ScanRecorder, ScanReport } from './ScanHistory';
+import type { ScanJournal } from './ScanJournal';
 import { Throttle } from './Throttle';
 
 const CHECKPOINT_DELAY_MS = 500;
@@ -17,6 +19,7 @@ export interface DraftDependencies {
   clock: Clock;
   history: ScanHistory;
   inventory: Inventory;
+  journal: ScanJournal;
   networks: KnownNetworks;
 }
 
@@ -44,22 +47,33 @@ export class ScanDraft {
     return this.mergeWith(this.merger);
   }
 
+  /** The network that the scan was made on, unless only the user can tell. */
+  recognisedNetwork(): Network | undefined {
+    const { inventory, networks } = this.deps;
+    const { link, sightings } = this.scan;
+    if (networks.lookalikesOf(link).length === 0) return networks.newFor(link);
+    const sites = networks
+      .candidatesFor(link)
+      .map(network => ({ network, devices: inventory.on(network.id) }));
+    return recognise(sites, sightings);
+  }
+
   moveTo(network: Network): void {
     this.network = network;
   }
 
-  /** Keeps the history up to date, so that the record has what was found if the app dies. */
+  /** Stores what has been found as the scan goes on, in case the app dies. */
   startCheckpoints(): Cancel {
-    const checkpoint = (): void => void this.record({ status: 'running' });
-    const throttle = new Throttle(this.deps.clock, CHECKPOINT_DELAY_MS, checkpoint);
+    const throttle = new Throttle(this.deps.clock, CHECKPOINT_DELAY_MS, () => this.checkpoint());
     const stopWatching = reaction(
       () => this.merge,
       () => throttle.request(),
     );
-    checkpoint();
+    this.checkpoint();
     return () => {
       stopWatching();
       throttle.cancel();
+      void this.deps.journal.clear();
     };
   }
 
@@ -85,14 +99,19 @@ export class ScanDraft {
     const { inventory, networks } = this.deps;
     const { link, startedAt } = this.scan;
     const completed = end.status === 'completed';
-    const { devices, found, duplicates } = this.mergeWith(this.newMerger({ completed }));
+    const merge = this.mergeWith(this.newMerger({ completed }));
     const { middleboxAnswers } = completed ? end : this.network;
     await Promise.all([
       networks.save({ ...namedAfter(this.network, link), lastScanAt: startedAt, middleboxAnswers }),
-      inventory.remove(duplicates.map(({ id }) => id)),
-      inventory.save(devices),
+      inventory.saveMerge(merge),
     ]);
-    await this.record(end, found);
+    await this.record(end, merge.found);
+  }
+
+  private checkpoint(): void {
+    void this.record({ status: 'running' });
+    const network = this.recognisedNetwork();
+    if (network) this.deps.journal.keep(namedAfter(network, this.scan.link), this.scan);
   }
 
   private get merger(): ScanMerger {

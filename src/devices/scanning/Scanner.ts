@@ -1,9 +1,13 @@
-import { action, computed, makeObservable, observableRef } from 'mobx';
+import { action, computed, makeObservable, observableRef, when } from 'mobx';
 import type { Link } from '../../net/link';
 import type { Network } from '../networks/Network';
-import { recognise } from '../networks/recognise';
 import { Scan, type ScanDependencies, type ScanEnd } from './Scan';
 import { ScanDraft, type DraftDependencies } from './ScanDraft';
+
+const UNANSWERED: ScanEnd = {
+  status: 'failed',
+  problem: 'The phone left that network before you said which one it is. Scan it again.',
+};
 
 /** Is this one of these networks, or another with the same subnet and gateway? */
 export interface NetworkQuestion {
@@ -23,12 +27,13 @@ export class Scanner {
   private work: Promise<void> = Promise.resolve();
 
   constructor(private readonly deps: ScanDependencies & DraftDependencies) {
-    makeObservable<Scanner, 'enter' | 'conclude'>(this, {
+    makeObservable<Scanner, 'enter' | 'conclude' | 'dropQuestion'>(this, {
       state: observableRef,
       draft: computed,
       answer: action,
       enter: action,
       conclude: action,
+      dropQuestion: action,
     });
   }
 
@@ -81,24 +86,33 @@ export class Scanner {
   }
 
   private conclude(draft: ScanDraft, end: ScanEnd): Promise<void> {
-    const { inventory, networks } = this.deps;
-    const { link, sightings } = draft.scan;
-    const sites = networks
-      .candidatesFor(link)
-      .map(network => ({ network, devices: inventory.on(network.id) }));
-    const recognised = recognise(sites, sightings);
-    const lookalikes = networks.lookalikesOf(link);
+    const { networks } = this.deps;
+    const { link, phoneHasLeft } = draft.scan;
+    const recognised = draft.recognisedNetwork();
 
     draft.moveTo(recognised ?? networks.newFor(link));
     this.enter({ kind: 'ended', end });
-    if (recognised || lookalikes.length === 0) return draft.commit(end);
+    if (recognised) return draft.commit(end);
 
-    const doubt = sites.length === 0 ? 'otherSsid' : 'noKnownDevice';
+    const doubt = networks.candidatesFor(link).length === 0 ? 'otherSsid' : 'noKnownDevice';
     // A scan that was cut short may simply not have heard the known devices yet.
-    if (doubt === 'noKnownDevice' && end.status !== 'completed') return draft.record(end);
+    const mayHaveMissedThem = doubt === 'noKnownDevice' && end.status !== 'completed';
+    if (mayHaveMissedThem || phoneHasLeft) return draft.record(end);
 
-    this.enter({ kind: 'asking', draft, end, question: { doubt, lookalikes } });
+    const question: NetworkQuestion = { doubt, lookalikes: networks.lookalikesOf(link) };
+    this.enter({ kind: 'asking', draft, end, question });
+    when(
+      () => this.draft !== draft || draft.scan.phoneHasLeft,
+      () => this.dropQuestion(draft),
+    );
     return draft.record({ status: 'running' });
+  }
+
+  /** Somewhere else, the user would take the question to be about the network there. */
+  private dropQuestion(draft: ScanDraft): void {
+    if (this.draft !== draft) return;
+    this.enter({ kind: 'ended', end: UNANSWERED });
+    this.work = draft.record(UNANSWERED);
   }
 
   private enter(state: ScannerState): void {

@@ -62,7 +62,6 @@ export const RULES: Rule[] = [
   rule('smart_home', 'plugs, relays and meters', service('_shelly._tcp', '_ewelink._tcp', '_miio._udp', '_hwenergy._tcp', '_enphase-envoy._tcp'), banner(/Tasmota|ShellyHTTP|Loxone/i)),
   rule('smart_home', 'lights', service('_wled._tcp', '_nanoleafapi._tcp', '_elg._tcp')),
   rule('smart_home', 'heating, cooling and blinds', service('_ecobee._tcp', '_dkapi._tcp', '_plugwise._tcp', '_powerview._tcp')),
-  rule('smart_home', 'solar inverters, heat pumps and car chargers', port(502)),
   rule('smart_home', 'Tuya and Kasa devices', port(6668, 9999)),
   rule('smart_home', 'Alexa devices and Yeelight lamps', port(55443), service('_amzn-alexa._tcp')),
   rule('smart_home', 'cameras and recorders', port(37777, 34567), service('_axis-video._tcp'), banner(/(Hikvision|DNVRS|DVRDVS|App)-Webs|uc-httpd|Hipcam|Dahua/i)),

@@ -1,0 +1,55 @@
+import { HOUSEHOLD, ROUTER } from '../../../test/devices/hosts';
+import { loadHome, restart, scannedHome } from '../../../test/devices/loadHome';
+
+const IP = '192.168.1.20';
+
+async function dieInMidScan(home) {
+  void home.devices.scanner.start();
+  await home.wait(1.5);
+  return restart(home);
+}
+
+describe('after the app has died in mid-scan', () => {
+  test('what the scan had found is in the list', async () => {
+    const home = await dieInMidScan(await loadHome(HOUSEHOLD));
+
+    expect(home.listed.map(({ ip }) => ip)).toEqual(Object.keys(HOUSEHOLD));
+  });
+
+  test('no device is marked offline', async () => {
+    const home = await scannedHome(HOUSEHOLD);
+    home.hosts.delete(IP);
+
+    const restarted = await dieInMidScan(home);
+
+    expect(restarted.deviceAt(IP).online).toBe(true);
+  });
+
+  test('the devices of what may be another site stay out of the list', async () => {
+    const home = await scannedHome(HOUSEHOLD);
+    const before = home.listed;
+    home.hosts.clear();
+    home.hosts.set('192.168.1.77', ROUTER);
+
+    const restarted = await dieInMidScan(home);
+
+    expect(restarted.listed).toEqual(before);
+  });
+
+  test('one damaged sighting costs only that device', async () => {
+    const home = await loadHome(HOUSEHOLD);
+    void home.devices.scanner.start();
+    await home.wait(1.5);
+    await home.storage.open('sightings').setMany({ [IP]: 'not a record' });
+
+    expect((await restart(home)).listed).toHaveLength(3);
+  });
+
+  test('devices that the user then removes stay removed', async () => {
+    const home = await dieInMidScan(await loadHome(HOUSEHOLD));
+
+    for (const { id } of home.devices.list.all) await home.devices.editor.remove(id);
+
+    expect((await restart(home)).listed).toEqual([]);
+  });
+});
