@@ -27,7 +27,7 @@ async function wellUsedHome() {
 }
 
 /** Changes a record of every kind, and carries on past whatever is refused. */
-async function useEverything(home) {
+async function changeEverything(home) {
   const { hosts, settings } = home.app;
   const [host] = hosts.saved.all;
   home.move(IP, OTHER_IP);
@@ -67,7 +67,7 @@ test('whichever write is the last, the app opens with all that it had before', a
   for (let writes = 0; diedEarly; writes++) {
     const home = await wellUsedHome();
     home.storage.writesLeft = writes;
-    await useEverything(home);
+    await changeEverything(home);
     diedEarly = problemsOf(home) !== '';
 
     const restarted = await restart(home);
@@ -89,7 +89,7 @@ test.each(['devices', 'scan history', 'saved hosts', 'SSH keys', 'settings', 'pu
     const home = await wellUsedHome();
     home.storage.writesLeft = 0;
 
-    await useEverything(home);
+    await changeEverything(home);
 
     expect(problemsOf(home)).toMatch(`your ${label} could not be saved. Free some space`);
   },

@@ -1,5 +1,5 @@
 import { HOUSEHOLD, PI, TABLET } from '../../../test/devices/hosts';
-import { loadHome, restart, scannedHome } from '../../../test/devices/loadHome';
+import { loadHome, restart } from '../../../test/devices/loadHome';
 import {
   INTERVAL_SEC,
   monitor,
