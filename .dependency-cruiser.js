@@ -11,6 +11,7 @@ const ROOMS = [
   'platform',
   'storage',
   'time',
+  'text',
   'net',
   'ui',
   'scan',

@@ -24,7 +24,7 @@ test.each([
   ['$ ssh -vp2222 -l pi -i "~/my key" host', { host: 'host', port: 2222, username: 'pi' }],
   ['Ssh pi@host –p 2222', { host: 'host', port: 2222, username: 'pi' }],
   ['ssh -o Port=2222 host', { host: 'host', port: 2222 }],
-  ['ssh host mkdir -p x', { host: 'host' }],
+  ['ssh host mkdir -p x', { host: 'host', port: 22 }],
 ])('%j is understood', (typed, target) => {
   expect(parseTarget(typed)).toEqual({ ok: true, value: target });
 });

@@ -10,7 +10,12 @@ export interface Target {
 }
 
 const MAX_TYPED_LENGTH = 4096;
-const WEB_PORTS: Record<string, string> = { 'http://': '80', 'https://': '443' };
+const SSH_PORT = '22';
+const SCHEME_PORTS: Record<string, string> = {
+  'http://': '80',
+  'https://': '443',
+  'ssh://': SSH_PORT,
+};
 
 /** Scheme, user, host with port, and path. All but the host are optional. */
 const URL_PARTS = /^([a-z][a-z\d+.-]*:\/\/)?(?:([^/]*)@)?([^/?#]*)(.*)$/i;
@@ -21,10 +26,10 @@ export function parseTarget(typed: string): Parsed<Target> {
   const text = tidy(typed);
   if (!isSshCommand(text)) return parseDestination({ destination: text });
   const command = parseSshCommand(text);
-  return command.ok ? parseDestination(command.value) : command;
+  return command.ok ? parseDestination(command.value, SSH_PORT) : command;
 }
 
-function parseDestination(given: SshCommand): Parsed<Target> {
+function parseDestination(given: SshCommand, usualPort?: string): Parsed<Target> {
   if (/\s/.test(given.destination)) return refuse('Enter one host, without spaces in it.');
   const [, scheme = '', user, authority = '', path = ''] = URL_PARTS.exec(given.destination) ?? [];
   const [hostText, ownPort] = splitOffPort(authority);
@@ -35,7 +40,7 @@ function parseDestination(given: SshCommand): Parsed<Target> {
     return refuse(`That is a subnet. Enter one address, without ${path}.`);
   }
 
-  const portText = given.port ?? (ownPort || WEB_PORTS[scheme.toLowerCase()]);
+  const portText = given.port ?? (ownPort || SCHEME_PORTS[scheme.toLowerCase()]) ?? usualPort;
   const port = portText === undefined ? accept(undefined) : parsePort(portText);
   if (!port.ok) return port;
 
