@@ -6,7 +6,7 @@ import { addBox } from './elements';
 import { Keyboard } from './keys/Keyboard';
 import type { StickyModifiers } from './keys/StickyModifiers';
 import { FONT_FAMILY, SCROLLBACK_LINES, THEME } from './look';
-import type { PageView, PaneEvent, Past } from './messages';
+import type { PageView, PaneEvent, Past, Size } from './messages';
 import { CLIPBOARD_OSC, offeredText } from './remoteClipboard';
 import { Snapshots } from './Snapshots';
 import { handleTouch } from './touch/handleTouch';
@@ -18,7 +18,7 @@ const MAX_FONT_SIZE = 32;
 export class Pane {
   readonly keyboard: Keyboard;
   fontSize = 0;
-  fitted = false;
+  private toldSize: Size | undefined;
   private readonly box: HTMLElement;
   private readonly terminal: Terminal;
   private readonly fitter = new FitAddon();
@@ -50,6 +50,10 @@ export class Pane {
     this.replay(past);
   }
 
+  get fitted(): boolean {
+    return this.toldSize !== undefined;
+  }
+
   write(data: string, onDrawn?: () => void): void {
     const bytes = toUint8Array(data);
     this.terminal.write(bytes, () => {
@@ -70,10 +74,11 @@ export class Pane {
   }
 
   fit(): void {
-    this.fitted = true;
     this.fitter.fit();
     const { cols, rows } = this.terminal;
-    this.tell({ kind: 'resized', size: { cols, rows } });
+    if (cols === this.toldSize?.cols && rows === this.toldSize.rows) return;
+    this.toldSize = { cols, rows };
+    this.tell({ kind: 'resized', size: this.toldSize });
   }
 
   /** The size is a setting of the app, which answers with a new view. */
