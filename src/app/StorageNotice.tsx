@@ -1,18 +1,20 @@
 import { observer } from 'mobx-react-lite';
 import { ScrollView, StyleSheet } from 'react-native';
 import type { StorageProblems } from '../storage/StorageProblems';
-import { Button } from '../ui/Button';
 import { Notice } from '../ui/Notice';
-import { SPACE } from '../ui/theme';
+import { COLUMN, SPACE } from '../ui/theme';
 
 export const StorageNotice = observer(function StorageNotice(props: { problems: StorageProblems }) {
   const { problems } = props;
   if (problems.messages.length === 0) return null;
   return (
-    <ScrollView style={styles.frame} contentContainerStyle={styles.content}>
-      <Notice kind="error" title="Storage problem" detail={problems.messages.join('\n')}>
-        <Button label="Dismiss" onPress={() => problems.dismiss()} />
-      </Notice>
+    <ScrollView style={styles.frame} contentContainerStyle={[COLUMN, styles.content]}>
+      <Notice
+        kind="error"
+        title="Storage problem"
+        detail={problems.messages.join('\n')}
+        onDismiss={() => problems.dismiss()}
+      />
     </ScrollView>
   );
 });

@@ -30,6 +30,7 @@ export class Tool<Request, Report> implements Stoppable {
       state: observableRef,
       report: observableRef,
       start: action,
+      reset: action,
       end: action,
     });
   }
@@ -47,10 +48,9 @@ export class Tool<Request, Report> implements Stoppable {
 
   /** Takes the place of any run that is under way, and resolves when it has ended. */
   async start(request: Request): Promise<void> {
-    this.stop();
+    this.reset();
     this.controller = new AbortController();
     this.state = { status: 'running' };
-    this.report = undefined;
     this.running.add(this);
 
     const { signal } = this.controller;
@@ -77,6 +77,12 @@ export class Tool<Request, Report> implements Stoppable {
 
   stop(): void {
     if (this.isRunning) this.end({ status: 'stopped' });
+  }
+
+  reset(): void {
+    this.stop();
+    this.state = { status: 'idle' };
+    this.report = undefined;
   }
 
   private end(state: ToolState): void {

@@ -2,7 +2,13 @@ import { FAILURE_TEXTS, failureCause, type FailureCause } from '../scan/outcome'
 
 /** Why a tool learnt nothing about its host. */
 export type ToolFailure =
-  FailureCause | 'networkChanged' | 'noWifi' | 'permissionDenied' | 'unknownHost' | 'needsPro';
+  | FailureCause
+  | 'networkChanged'
+  | 'noWifi'
+  | 'permissionDenied'
+  | 'unknownHost'
+  | 'unknownServer'
+  | 'needsPro';
 
 export const TOOL_FAILURE_TEXTS: Record<ToolFailure, string> = {
   ...FAILURE_TEXTS,
@@ -11,7 +17,8 @@ export const TOOL_FAILURE_TEXTS: Record<ToolFailure, string> = {
   noWifi: 'That host is on a local network. Connect to its Wi-Fi or VPN and try again.',
   permissionDenied: FAILURE_TEXTS.notPermitted,
   unknownHost: 'No address was found for that name. Check the spelling, or enter the address.',
-  needsPro: 'A scan of other ports than the 20 common ones needs Pro.',
+  unknownServer: "No address was found for the server's name. Check it, or enter the address.",
+  needsPro: 'The free plan scans the 20 most common ports.',
 };
 
 export class ToolError extends Error {

@@ -3,7 +3,7 @@ import type { NetworkStore } from '../net/NetworkStore';
 import { isIpv6, isMdnsName, resolveHost } from '../net/resolveHost';
 import { isIpAddress } from '../net/typedTarget';
 import type { Run } from '../scan/Run';
-import { ToolError } from './ToolError';
+import { ToolError, type ToolFailure } from './ToolError';
 
 const PRIVATE_RANGES = ['private', 'uniqueLocal'];
 const IPV6_PREFIX_LENGTH = 64;
@@ -18,10 +18,11 @@ export interface Place {
 export async function locate(
   { run, network }: { run: Run; network: NetworkStore },
   host: string,
+  ifUnknown: ToolFailure = 'unknownHost',
 ): Promise<Place> {
   requireAccess(network, host);
   const [ip] = await run.call(engine => resolveHost(engine, host));
-  if (ip === undefined) throw new ToolError('unknownHost');
+  if (ip === undefined) throw new ToolError(ifUnknown);
   requireAccess(network, ip);
   return { host, ip: withZone(network, ip) };
 }

@@ -4,14 +4,15 @@ import { ActivityIndicator, StyleSheet, type ViewProps } from 'react-native';
 import { Icon } from './Icon';
 import { Tappable } from './Tappable';
 import { Text } from './Text';
-import { RADIUS, SPACE, useColors, type Colors, type Tone } from './theme';
+import { RADIUS, SPACE, useColors } from './theme';
 
+// The edge keeps a soft fill in sight on a glow panel or a notice.
 const KINDS = {
-  primary: { fill: 'flame', tone: 'onFlame' },
-  secondary: { fill: 'raised', tone: 'text' },
-  danger: { fill: 'dangerSoft', tone: 'danger' },
-  quiet: { fill: undefined, tone: 'accent' },
-} satisfies Record<string, { fill: keyof Colors | undefined; tone: Tone }>;
+  primary: { fill: 'flame', edge: 'flame', tone: 'onFlame' },
+  secondary: { fill: 'raised', edge: 'outline', tone: 'text' },
+  danger: { fill: 'dangerSoft', edge: 'danger', tone: 'danger' },
+  quiet: { fill: undefined, edge: undefined, tone: 'accent' },
+} as const;
 
 interface Props {
   label: string;
@@ -26,18 +27,23 @@ interface Props {
 export function Button(props: Props): ReactElement {
   const { label, onPress, kind = 'secondary', icon, busy, disabled, style } = props;
   const colors = useColors();
-  const { fill, tone } = KINDS[kind];
+  const { fill, edge, tone } = KINDS[kind];
+  const paint = fill && {
+    backgroundColor: colors[fill],
+    borderColor: colors[edge],
+    borderWidth: 1,
+  };
   return (
     <Tappable
       label={label}
       onPress={() => onPress()}
       aria-busy={busy}
       disabled={disabled || busy}
-      style={[styles.button, fill && { backgroundColor: colors[fill] }, style]}
+      style={[styles.button, paint, style]}
     >
       {busy && <ActivityIndicator color={colors[tone]} />}
       {icon && !busy && <Icon icon={icon} tone={tone} />}
-      <Text variant="label" tone={tone} style={styles.label}>
+      <Text variant="label" tone={tone} centred style={styles.label}>
         {label}
       </Text>
     </Tappable>
@@ -55,5 +61,5 @@ const styles = StyleSheet.create({
     paddingHorizontal: SPACE.l,
     paddingVertical: SPACE.s,
   },
-  label: { flexShrink: 1, textAlign: 'center' },
+  label: { flexShrink: 1 },
 });

@@ -6,6 +6,8 @@ import { Tappable } from './Tappable';
 import { Text } from './Text';
 import { ICON_SIZE, RADIUS, SPACE, useColors } from './theme';
 
+const BORDER_WIDTH = 2;
+
 export interface Choice<Value> {
   value: Value;
   label: string;
@@ -18,7 +20,7 @@ interface Props<Value> {
   choices: readonly Choice<Value>[];
   value: Value;
   onChange(value: Value): void;
-  /** Keeps the chips on one line that scrolls from edge to edge of the screen. */
+  /** Puts the chips on one line that scrolls. Otherwise they share the width, and wrap. */
   scrolls?: boolean;
 }
 
@@ -89,15 +91,15 @@ const styles = StyleSheet.create({
   scroller: { flexGrow: 0, marginHorizontal: -SPACE.l },
   line: { columnGap: SPACE.s, flexDirection: 'row', paddingHorizontal: SPACE.l },
   wrapped: { columnGap: SPACE.s, flexDirection: 'row', flexWrap: 'wrap' },
-  target: { justifyContent: 'center', maxWidth: '100%', paddingVertical: 3 },
+  target: { flexGrow: 1, justifyContent: 'center', maxWidth: '100%', paddingVertical: 3 },
   chip: {
     alignItems: 'center',
     borderRadius: RADIUS.card,
-    borderWidth: 2,
+    borderWidth: BORDER_WIDTH,
     flexDirection: 'row',
     gap: SPACE.xs,
     justifyContent: 'center',
-    paddingHorizontal: SPACE.m,
+    paddingHorizontal: SPACE.m - BORDER_WIDTH,
     paddingVertical: SPACE.s,
   },
   label: { flexShrink: 1 },

@@ -17,11 +17,11 @@ export function EmptyState({ icon, title, detail, children }: Props): ReactEleme
   return (
     <View style={styles.empty}>
       <Lamp icon={icon} size={84} />
-      <Text variant="heading" role="heading" style={styles.centred}>
+      <Text variant="heading" role="heading" centred>
         {title}
       </Text>
       {detail !== undefined && (
-        <Text tone="muted" style={styles.centred}>
+        <Text tone="muted" centred>
           {detail}
         </Text>
       )}
@@ -32,5 +32,4 @@ export function EmptyState({ icon, title, detail, children }: Props): ReactEleme
 
 const styles = StyleSheet.create({
   empty: { alignItems: 'center', gap: SPACE.m, padding: SPACE.l, paddingVertical: SPACE.xl },
-  centred: { textAlign: 'center' },
 });

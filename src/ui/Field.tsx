@@ -1,9 +1,11 @@
 import type { LucideIcon } from 'lucide-react-native';
 import { useState, type ReactElement, type ReactNode, type Ref } from 'react';
 import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
+import { FieldLabel } from './FieldLabel';
 import { Icon } from './Icon';
 import { Text } from './Text';
 import { RADIUS, SPACE, TYPE, useColors } from './theme';
+import { useAnnouncement } from './useAnnouncement';
 
 interface Props extends Omit<TextInputProps, 'onBlur' | 'onFocus'> {
   label: string;
@@ -13,22 +15,21 @@ interface Props extends Omit<TextInputProps, 'onBlur' | 'onFocus'> {
   error?: string;
   mono?: boolean;
   trailing?: ReactNode;
+  /** Makes the return key Next, which moves on without closing the keyboard. */
+  onNext?(): void;
   ref?: Ref<TextInput>;
 }
 
 /** A labelled text field. It takes what is typed literally: nothing is corrected or capitalised. */
 export function Field(props: Props): ReactElement {
-  const { label, icon, hint, error, mono, trailing, style, ...input } = props;
+  const { label, icon, hint, error, mono, trailing, onNext, style, ...input } = props;
   const colors = useColors();
   const [focused, setFocused] = useState(false);
+  useAnnouncement(error);
   const { fontFamily, fontSize } = mono ? TYPE.mono : TYPE.body;
   return (
     <View style={styles.field}>
-      {!icon && (
-        <Text variant="captionStrong" tone="muted" aria-hidden style={styles.note}>
-          {label}
-        </Text>
-      )}
+      {!icon && <FieldLabel>{label}</FieldLabel>}
       <View
         style={[
           styles.box,
@@ -48,6 +49,11 @@ export function Field(props: Props): ReactElement {
           spellCheck={false}
           // The one keyboard on which iOS leaves quotes and dashes as they are typed.
           keyboardType="ascii-capable"
+          returnKeyType={onNext ? 'next' : 'done'}
+          submitBehavior={onNext ? 'submit' : 'blurAndSubmit'}
+          onSubmitEditing={onNext}
+          // On its side, Android would cover the form and its errors with an editor of its own.
+          disableFullscreenUI
           placeholderTextColor={colors.muted}
           selectionColor={colors.flame}
           onFocus={() => setFocused(true)}

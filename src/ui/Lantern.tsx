@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
-import { DARK } from './theme';
+import { DARK } from './colors';
 
 const HANDLE = 'M47.6,33.4 a6.9,6.9 0 1 1 12.8,0';
 const LID_AND_FOOT =

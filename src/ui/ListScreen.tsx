@@ -9,7 +9,7 @@ import {
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { DataProvider, LayoutProvider, RecyclerListView } from 'recyclerlistview';
 import { ScreenFrame } from './ScreenFrame';
-import { SPACE } from './theme';
+import { COLUMN, SPACE } from './theme';
 
 /** Only a first guess: each row is measured, so that large text fits. */
 const ESTIMATED_ROW_HEIGHT = 72;
@@ -42,8 +42,15 @@ export function ListScreen<Item>(props: Props<Item>): ReactElement {
   ]);
 
   function renderCell(_type: unknown, cell: Cell<Item>): ReactElement {
-    if (cell.kind === 'header') return <View style={[styles.end, { width }]}>{cell.content}</View>;
-    return <View style={{ width }}>{renderItem(cell.content)}</View>;
+    return (
+      <View style={{ width }}>
+        {cell.kind === 'header' ? (
+          <View style={[COLUMN, styles.header]}>{cell.content}</View>
+        ) : (
+          <View style={COLUMN}>{renderItem(cell.content)}</View>
+        )}
+      </View>
+    );
   }
 
   return (
@@ -57,10 +64,10 @@ export function ListScreen<Item>(props: Props<Item>): ReactElement {
           layoutProvider={layout}
           layoutSize={window}
           rowRenderer={renderCell}
-          renderFooter={() => <View style={styles.end}>{footer}</View>}
+          renderFooter={() => <View style={[COLUMN, styles.footer]}>{footer}</View>}
           onEndReached={onEndReached}
           onEndReachedThresholdRelative={1}
-          scrollViewProps={{ keyboardShouldPersistTaps: 'handled' }}
+          scrollViewProps={{ keyboardShouldPersistTaps: 'handled', keyboardDismissMode: 'on-drag' }}
           canChangeSize
           forceNonDeterministicRendering
           suppressBoundedSizeException
@@ -95,5 +102,6 @@ function fullWidthLayout(width: number): LayoutProvider {
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
-  end: { gap: SPACE.m, paddingHorizontal: SPACE.l, paddingVertical: SPACE.s },
+  header: { gap: SPACE.m, paddingHorizontal: SPACE.l, paddingTop: SPACE.s },
+  footer: { padding: SPACE.l, paddingTop: SPACE.s },
 });

@@ -1,12 +1,12 @@
-import type { ReactElement, ReactNode } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet, Switch, View } from 'react-native';
+import { LIGHT } from './colors';
 import { Row } from './Row';
-import { LIGHT, useColors } from './theme';
+import { useColors } from './theme';
 
 interface Props {
   title: string;
   detail?: string;
-  leading?: ReactNode;
   value: boolean;
   onChange(value: boolean): void;
   disabled?: boolean;

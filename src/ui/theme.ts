@@ -1,5 +1,5 @@
 import { createContext, useContext } from 'react';
-import { Platform, useColorScheme, type TextStyle } from 'react-native';
+import { Platform, useColorScheme, type TextStyle, type ViewStyle } from 'react-native';
 import { DARK, LIGHT, type Colors } from './colors';
 
 export { DARK, LIGHT, type Colors };
@@ -13,6 +13,9 @@ export const ICON_SIZE = { small: 16, regular: 20 };
 export const TOUCH_TARGET = 44;
 export const PRESSED_OPACITY = 0.6;
 export const DISABLED_OPACITY = 0.45;
+
+/** On a tablet or a phone on its side, content keeps to a column that the eye can cross. */
+export const COLUMN = { alignSelf: 'center', maxWidth: 640, width: '100%' } satisfies ViewStyle;
 
 const sans = Platform.select({ ios: 'ui-rounded' });
 const mono = Platform.select({ ios: 'Menlo', default: 'monospace' });

@@ -8,7 +8,7 @@ import type { Layout } from './Layout';
 
 export const TabBar = observer(function TabBar({ layout }: { layout: Layout }) {
   const colors = useColors();
-  const paint = { backgroundColor: colors.surface, borderColor: colors.line };
+  const paint = { backgroundColor: colors.ground, borderColor: colors.line };
   return (
     <View role="tablist" aria-label="Tabs" style={[styles.bar, paint]}>
       {TABS.map(({ name, icon }) => {

@@ -18,7 +18,7 @@ import { AS_TYPED } from './useHostForm';
 export function AddKeyScreen({ hosts }: { hosts: Hosts }): ReactElement {
   const { clipboard, navigation } = useScreen();
   const change = useChange();
-  const { control, formState, handleSubmit, setError, setValue } = useForm({
+  const { control, formState, handleSubmit, setError, setFocus, setValue } = useForm({
     resolver: zodResolver(keyFormSchema),
     defaultValues: { name: '', privateKey: '', passphrase: '' },
   });
@@ -56,6 +56,8 @@ export function AddKeyScreen({ hosts }: { hosts: Hosts }): ReactElement {
         hint="Ed25519, ECDSA or RSA, in OpenSSH, PEM or PuTTY format."
         mono
         multiline
+        returnKeyType="default"
+        submitBehavior="newline"
         style={styles.privateKey}
       />
       <Button label="Paste" icon={ClipboardPaste} onPress={paste} />
@@ -66,6 +68,7 @@ export function AddKeyScreen({ hosts }: { hosts: Hosts }): ReactElement {
         placeholder="If the key has one"
         hint="Needed only now. From then on, this phone's keychain guards the key."
         secret
+        onNext={() => setFocus('name')}
       />
       <FormField
         control={control}

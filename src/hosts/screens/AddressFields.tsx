@@ -1,8 +1,11 @@
 import type { ReactElement } from 'react';
+import { useWatch } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 import { parseTarget } from '../../net/typedTarget';
+import { isPasted } from '../../text/isPasted';
 import { FormField } from '../../ui/FormField';
 import { SPACE } from '../../ui/theme';
+import { useRoom } from '../../ui/useRoom';
 import { AS_TYPED, type HostForm } from './useHostForm';
 
 /** Moves a username or a port that was entered with the host to its own field. */
@@ -17,9 +20,11 @@ export function spreadAddress(form: HostForm): void {
 
 export function AddressFields({ form }: { form: HostForm }): ReactElement {
   const { control } = form;
+  const usesPassword = useWatch({ control, name: 'authType' }) === 'password';
+  const { isNarrow } = useRoom();
 
   function changeHost(text: string): void {
-    const pasted = text.length > form.getValues('host').length + 1;
+    const pasted = isPasted(form.getValues('host'), text);
     form.setValue('host', text, { shouldDirty: true });
     form.clearErrors('host');
     if (pasted) spreadAddress(form);
@@ -33,16 +38,21 @@ export function AddressFields({ form }: { form: HostForm }): ReactElement {
         label="Host"
         hint="An address, a name, or a whole ssh command."
         mono
-        returnKeyType="next"
         onChangeText={changeHost}
         onEndEditing={() => spreadAddress(form)}
-        onSubmitEditing={() => form.setFocus('username')}
+        onNext={() => form.setFocus('username')}
       />
-      <View style={styles.line}>
-        <View style={styles.username}>
-          <FormField control={control} name="username" label="Username" mono />
+      <View style={[styles.pair, !isNarrow && styles.sideBySide]}>
+        <View style={!isNarrow && styles.username}>
+          <FormField
+            control={control}
+            name="username"
+            label="Username"
+            mono
+            onNext={() => form.setFocus('label')}
+          />
         </View>
-        <View style={styles.port}>
+        <View style={!isNarrow && styles.port}>
           <FormField control={control} name="port" label="Port" mono keyboardType="number-pad" />
         </View>
       </View>
@@ -52,13 +62,16 @@ export function AddressFields({ form }: { form: HostForm }): ReactElement {
         label="Label"
         placeholder="Optional"
         keyboardType="default"
+        autoCapitalize="sentences"
+        onNext={usesPassword ? () => form.setFocus('password') : undefined}
       />
     </>
   );
 }
 
 const styles = StyleSheet.create({
-  line: { flexDirection: 'row', gap: SPACE.m },
+  pair: { gap: SPACE.m },
+  sideBySide: { flexDirection: 'row' },
   username: { flex: 3 },
   port: { flex: 2 },
 });

@@ -3,8 +3,8 @@ import { observer } from 'mobx-react-lite';
 import { useState } from 'react';
 import { tidy } from '../../net/typedText';
 import { EmptyState } from '../../ui/EmptyState';
-import { Field } from '../../ui/Field';
 import { useScreen } from '../../ui/ScreenContext';
+import { SearchField } from '../../ui/SearchField';
 import { Section } from '../../ui/Section';
 import type { Hosts } from '../createHosts';
 import { hostAddress, type Host } from '../Host';
@@ -37,10 +37,9 @@ export const HostList = observer(function HostList({ hosts, liveHostIds, onConne
     <>
       <RefusalNotice change={deletion} vault={hosts.vault} />
       {(all.length >= SEARCH_FROM || query !== '') && (
-        <Field
+        <SearchField
           label="Search hosts"
-          placeholder="Search hosts"
-          icon={Search}
+          placeholder="Label or address"
           value={query}
           onChangeText={setQuery}
         />

@@ -10,6 +10,7 @@ import { Lamp } from '../../ui/Lamp';
 import { Tappable } from '../../ui/Tappable';
 import { Text } from '../../ui/Text';
 import { ICON_SIZE, SPACE } from '../../ui/theme';
+import { useRoom } from '../../ui/useRoom';
 import { hostAddress, type Host } from '../Host';
 import type { SshKey } from '../SshKey';
 import { SwipeToDelete } from './SwipeToDelete';
@@ -25,6 +26,7 @@ interface Props {
 }
 
 export function HostRow({ host, sshKey, live, onConnect, onEdit, onDelete }: Props): ReactElement {
+  const { isNarrow } = useRoom();
   const address = hostAddress(host);
   const facts = [authText(host, sshKey), ...(live ? ['Connected'] : [])];
   return (
@@ -38,7 +40,7 @@ export function HostRow({ host, sshKey, live, onConnect, onEdit, onDelete }: Pro
           onPress={() => onConnect()}
           style={styles.main}
         >
-          <Lamp icon={Server} lit={live} />
+          {!isNarrow && <Lamp icon={Server} lit={live} />}
           <View style={styles.texts}>
             <Text variant="label" numberOfLines={2}>
               {host.label}

@@ -1,11 +1,10 @@
-import Circle from 'lucide-react-native/icons/circle';
-import CircleCheck from 'lucide-react-native/icons/circle-check';
 import ClipboardPaste from 'lucide-react-native/icons/clipboard-paste';
 import Plus from 'lucide-react-native/icons/plus';
 import { reaction } from 'mobx';
 import { observer } from 'mobx-react-lite';
 import { useEffect, useEffectEvent } from 'react';
 import { Icon } from '../../ui/Icon';
+import { RadioMark } from '../../ui/RadioMark';
 import { Row } from '../../ui/Row';
 import { useScreen } from '../../ui/ScreenContext';
 import { Section } from '../../ui/Section';
@@ -47,13 +46,7 @@ export const KeyChoice = observer(function KeyChoice({ hosts, keyId, onChoose }:
             aria-checked={id === keyId}
             title={name}
             detail={ALGORITHM_NAMES[algorithm]}
-            leading={
-              id === keyId ? (
-                <Icon icon={CircleCheck} tone="accent" />
-              ) : (
-                <Icon icon={Circle} tone="muted" />
-              )
-            }
+            leading={<RadioMark chosen={id === keyId} />}
             trailing={null}
             onPress={() => onChoose(id)}
           />

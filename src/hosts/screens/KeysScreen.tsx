@@ -1,5 +1,6 @@
 import KeyRound from 'lucide-react-native/icons/key-round';
 import { observer } from 'mobx-react-lite';
+import { counted } from '../../text/numberText';
 import { Button } from '../../ui/Button';
 import { ButtonRow } from '../../ui/ButtonRow';
 import { EmptyState } from '../../ui/EmptyState';
@@ -65,6 +66,5 @@ export const KeysScreen = observer(function KeysScreen({ hosts }: { hosts: Hosts
 });
 
 function usageText(hostCount: number): string {
-  if (hostCount === 0) return 'Not in use';
-  return hostCount === 1 ? '1 host' : `${hostCount} hosts`;
+  return hostCount === 0 ? 'Not in use' : counted(hostCount, 'host');
 }

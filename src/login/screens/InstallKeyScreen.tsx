@@ -6,6 +6,7 @@ import { hostAddress } from '../../hosts/Host';
 import { KeyChoice } from '../../hosts/screens/KeyChoice';
 import type { SshKey } from '../../hosts/SshKey';
 import { Button } from '../../ui/Button';
+import { LampPanel } from '../../ui/LampPanel';
 import { Notice } from '../../ui/Notice';
 import { Screen } from '../../ui/Screen';
 import { useScreen } from '../../ui/ScreenContext';
@@ -15,7 +16,6 @@ import type { Logins } from '../createLogins';
 import type { Installed } from '../installKey';
 import type { Login } from '../Login';
 import type { NoLogin } from '../LoginResult';
-import { LitPanel } from './LitPanel';
 import { LoginView } from './LoginView';
 
 interface Props {
@@ -54,13 +54,14 @@ export const InstallKeyScreen = observer(function InstallKeyScreen(props: Props)
   if (result?.kind === 'installed') {
     return (
       <Screen footer={<Button kind="primary" label="Done" onPress={() => navigation.close()} />}>
-        <LitPanel
+        <LampPanel
+          lit
           icon={KeyRound}
           title="The key works."
           detail="This host logs in with it from now on. No password is saved for it."
         >
           {address}
-        </LitPanel>
+        </LampPanel>
       </Screen>
     );
   }
@@ -78,13 +79,14 @@ export const InstallKeyScreen = observer(function InstallKeyScreen(props: Props)
       {result?.kind === 'failed' && (
         <Notice kind="error" title={result.message} detail={result.detail} />
       )}
-      <LitPanel
+      <LampPanel
+        lit
         icon={KeyRound}
         title="Log in without a password"
         detail="Lanterm logs in once more with your password, adds the key and tries it. The host changes over only if the key works."
       >
         {address}
-      </LitPanel>
+      </LampPanel>
       <KeyChoice hosts={hosts} keyId={keyId} onChoose={setKeyId} />
     </Screen>
   );

@@ -4,7 +4,7 @@ import { ActivityIndicator, ScrollView, StyleSheet, View } from 'react-native';
 import { hostAddress } from '../../hosts/Host';
 import { Button } from '../../ui/Button';
 import { Text } from '../../ui/Text';
-import { SPACE, useColors } from '../../ui/theme';
+import { COLUMN, SPACE, useColors } from '../../ui/theme';
 import type { LoginStep } from '../Dialogue';
 import type { Login } from '../Login';
 import { QuestionView } from './QuestionView';
@@ -36,10 +36,10 @@ export const LoginView = observer(function LoginView({ login }: { login: Login<u
       onLayout={scrollPastBanner}
       keyboardShouldPersistTaps="handled"
       style={[styles.frame, { backgroundColor: colors.ground }]}
-      contentContainerStyle={styles.content}
+      contentContainerStyle={[COLUMN, styles.content]}
     >
       {host && (
-        <Text variant="monoSmall" tone="muted" style={styles.centred}>
+        <Text variant="monoSmall" tone="muted" centred>
           {hostAddress(host)}
         </Text>
       )}
@@ -61,15 +61,6 @@ export const LoginView = observer(function LoginView({ login }: { login: Login<u
 
 const styles = StyleSheet.create({
   frame: { flex: 1 },
-  content: {
-    alignSelf: 'center',
-    flexGrow: 1,
-    gap: SPACE.l,
-    justifyContent: 'center',
-    maxWidth: 560,
-    padding: SPACE.l,
-    width: '100%',
-  },
-  centred: { textAlign: 'center' },
+  content: { flexGrow: 1, gap: SPACE.l, justifyContent: 'center', padding: SPACE.l },
   progress: { alignItems: 'center', gap: SPACE.m },
 });

@@ -1,4 +1,5 @@
-import { useState, type ReactElement } from 'react';
+import { useRef, useState, type ReactElement } from 'react';
+import type { TextInput } from 'react-native';
 import { Button } from '../../ui/Button';
 import { ButtonRow } from '../../ui/ButtonRow';
 import { Field } from '../../ui/Field';
@@ -12,6 +13,7 @@ import { ServerMessage } from './ServerMessage';
 export function PromptsForm({ question }: { question: PromptsQuestion }): ReactElement {
   const { prompts, instructions, refusal } = question;
   const [answers, setAnswers] = useState(() => prompts.map(() => ''));
+  const inputs = useRef<(TextInput | null)[]>([]);
   const submit = (): void => question.answer(answers);
 
   function setAnswer(place: number, text: string): void {
@@ -26,14 +28,19 @@ export function PromptsForm({ question }: { question: PromptsQuestion }): ReactE
       <ServerMessage text={instructions} />
       {prompts.map(({ text, echo }, index) => {
         const Input = echo ? Field : SecretField;
+        const returnKey =
+          index === prompts.length - 1
+            ? { returnKeyType: 'go' as const, onSubmitEditing: submit }
+            : { onNext: () => inputs.current[index + 1]?.focus() };
         return (
           <Input
             key={index}
+            ref={input => void (inputs.current[index] = input)}
             label={text.replace(/ ?:$/, '') || 'Answer'}
             value={answers[index]}
             autoFocus={index === 0}
             onChangeText={typed => setAnswer(index, typed)}
-            onSubmitEditing={index === prompts.length - 1 ? submit : undefined}
+            {...returnKey}
           />
         );
       })}

@@ -5,12 +5,12 @@ import type { ReactElement } from 'react';
 import { explainRefusal } from '../../hosts/Outcome';
 import { algorithmOf } from '../../hosts/SshKey';
 import { Button } from '../../ui/Button';
+import { LampPanel } from '../../ui/LampPanel';
 import { Notice } from '../../ui/Notice';
 import { Text } from '../../ui/Text';
 import type { Question, QuestionOf } from '../Question';
 import { ChangedKeyWarning } from './ChangedKeyWarning';
 import { Fingerprint } from './Fingerprint';
-import { LitPanel } from './LitPanel';
 import { PromptsForm } from './PromptsForm';
 
 export function QuestionView({ question }: { question: Question }): ReactElement {
@@ -31,7 +31,8 @@ export function QuestionView({ question }: { question: Question }): ReactElement
 function UnknownKey({ question }: { question: QuestionOf<'hostKeyUnknown'> }): ReactElement {
   const keyFile = `/etc/ssh/ssh_host_${algorithmOf(question.hostKey.algorithm)}_key.pub`;
   return (
-    <LitPanel
+    <LampPanel
+      lit
       icon={FingerprintIcon}
       title="Trust this host?"
       detail="This is your first connection to it. Lanterm will warn you if its key ever changes."
@@ -43,13 +44,14 @@ function UnknownKey({ question }: { question: QuestionOf<'hostKeyUnknown'> }): R
       </Text>
       <Button kind="primary" label="Trust and connect" onPress={() => question.answer(true)} />
       <Button kind="quiet" label="Cancel" onPress={() => question.answer(false)} />
-    </LitPanel>
+    </LampPanel>
   );
 }
 
 function OldAlgorithms({ question }: { question: QuestionOf<'oldAlgorithms'> }): ReactElement {
   return (
-    <LitPanel
+    <LampPanel
+      lit
       icon={Hourglass}
       title="This server has only old algorithms."
       detail="They are weaker than today's, so Lanterm leaves them off. The server offers:"
@@ -59,14 +61,15 @@ function OldAlgorithms({ question }: { question: QuestionOf<'oldAlgorithms'> }):
       </Text>
       <Button kind="primary" label="Allow for this host" onPress={() => question.answer(true)} />
       <Button kind="quiet" label="Cancel" onPress={() => question.answer(false)} />
-    </LitPanel>
+    </LampPanel>
   );
 }
 
 function SavePassword({ question }: { question: QuestionOf<'savePassword'> }): ReactElement {
   const problem = question.refusal && explainRefusal(question.refusal);
   return (
-    <LitPanel
+    <LampPanel
+      lit
       icon={RectangleEllipsis}
       title="Update the saved password?"
       detail="The password that logged you in is not the one saved for this host."
@@ -74,6 +77,6 @@ function SavePassword({ question }: { question: QuestionOf<'savePassword'> }): R
       {problem && <Notice kind="error" title={problem.message} detail={problem.detail} />}
       <Button kind="primary" label="Update password" onPress={() => question.answer(true)} />
       <Button kind="quiet" label="Not now" onPress={() => question.answer(false)} />
-    </LitPanel>
+    </LampPanel>
   );
 }

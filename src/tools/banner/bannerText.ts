@@ -8,14 +8,14 @@ import type { BannerReport } from './grabOneBanner';
 export const NO_BANNER_TEXTS = {
   silent: {
     title: 'No banner',
-    meaning: 'The port is open, but sent nothing within 1.5 s. Many services wait to be spoken to.',
+    detail: 'The port is open, but sent nothing within 1.5 s. Many services wait to be spoken to.',
   },
   tlsFailed: {
     title: 'No handshake',
-    meaning: 'The port is open, but the TLS handshake failed. The server may be too old.',
+    detail: 'The port is open, but the TLS handshake failed. The server may be too old.',
   },
-  closed: { title: PORT_STATE_NAMES.closed, meaning: PORT_STATE_MEANINGS.closed },
-  filtered: { title: PORT_STATE_NAMES.filtered, meaning: PORT_STATE_MEANINGS.filtered },
+  closed: { title: PORT_STATE_NAMES.closed, detail: PORT_STATE_MEANINGS.closed },
+  filtered: { title: PORT_STATE_NAMES.filtered, detail: PORT_STATE_MEANINGS.filtered },
 };
 
 export function certificateFacts(certificate: Certificate, nowMs: number): FactLine[] {
@@ -30,8 +30,8 @@ export function certificateFacts(certificate: Certificate, nowMs: number): FactL
 export function bannerText(report: BannerReport, nowMs: number): string {
   const heading = hostAndPort(report.host, report.port);
   if (report.status !== 'read') {
-    const { title, meaning } = NO_BANNER_TEXTS[report.status];
-    return lines(`${heading}: ${title}`, meaning);
+    const { title, detail } = NO_BANNER_TEXTS[report.status];
+    return lines(`${heading}: ${title}`, detail);
   }
   const { response, certificate } = report.banner;
   return lines(

@@ -46,7 +46,7 @@ export async function lookUp(job: Job<DnsReport>, request: DnsRequest): Promise<
 
 async function answerTo(job: Job<DnsReport>, question: Question, server?: Target): Promise<Answer> {
   if (server) {
-    const { ip } = await locate(job, server.host);
+    const { ip } = await locate(job, server.host, 'unknownServer');
     return askServers(job, question, [server.port ? hostAndPort(ip, server.port) : ip]);
   }
   const wantsAddress = question.type === 'A' || question.type === 'AAAA';

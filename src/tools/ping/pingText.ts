@@ -1,6 +1,6 @@
+import { msText } from '../../text/numberText';
 import { factsText, knownFacts, lines, type FactLine } from '../facts';
 import { placeText } from '../locate';
-import { msText } from '../numberText';
 import type { PingMethod, PingReport, Reply } from './ping';
 
 export function roundTrips(replies: Reply[]): number[] {

@@ -1,7 +1,7 @@
 import { serviceName } from '../../net/ports/serviceName';
+import { counted, withThousands } from '../../text/numberText';
 import { lines } from '../facts';
 import { placeText } from '../locate';
-import { counted, withThousands } from '../numberText';
 import { MAX_BANNERS, type PortScanReport } from './scanHost';
 
 /** "20 ports probed: 3 open, 17 closed", or how far an unfinished scan has come. */

@@ -2,6 +2,7 @@ import { observer } from 'mobx-react-lite';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { hostAndPort } from '../../net/typedTarget';
+import { LampPanel } from '../../ui/LampPanel';
 import { Screen } from '../../ui/Screen';
 import { useScreen } from '../../ui/ScreenContext';
 import { Section } from '../../ui/Section';
@@ -14,7 +15,6 @@ import { EndpointForm } from './EndpointForm';
 import { Facts } from './Facts';
 import type { ToolScreenProps } from './ToolStores';
 import { useTool } from './useTool';
-import { Verdict } from './Verdict';
 
 export const BannerGrabScreen = observer(function BannerGrabScreen(props: ToolScreenProps) {
   const { stores, host, port } = props;
@@ -37,18 +37,18 @@ export const BannerGrabScreen = observer(function BannerGrabScreen(props: ToolSc
 function BannerResult({ report, nowMs }: { report: BannerReport; nowMs: number }): ReactElement {
   const about = { icon: CATALOGUE.BannerGrab.icon, subject: hostAndPort(report.host, report.port) };
   if (report.status !== 'read') {
-    return <Verdict {...about} {...NO_BANNER_TEXTS[report.status]} lit={false} />;
+    return <LampPanel large {...about} {...NO_BANNER_TEXTS[report.status]} lit={false} />;
   }
   const { response, server, certificate } = report.banner;
   return (
     <>
-      <Verdict {...about} title="Answered" lit>
+      <LampPanel large {...about} title="Answered" lit>
         {server !== undefined && (
           <Text variant="mono" tone="accent" selectable>
             Server: {server}
           </Text>
         )}
-      </Verdict>
+      </LampPanel>
       {response !== '' && (
         <Section title="First bytes">
           <Text variant="monoSmall" selectable style={styles.response}>

@@ -42,3 +42,9 @@ test('a mistyped server is explained', async () => {
 
   await see(/^Write 001 without leading zeros/);
 });
+
+test('a server whose own name is unknown is not taken for an unknown host', async () => {
+  await lookUp('lab.test', 'MX', 'pihole.test');
+
+  await see('DNS server not found.');
+});

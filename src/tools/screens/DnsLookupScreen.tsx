@@ -19,9 +19,7 @@ const TYPE_CHOICES = RECORD_TYPES.map(type => ({ label: type, value: type }));
 export const DnsLookupScreen = observer(function DnsLookupScreen(props: ToolScreenProps) {
   const { stores, host = '' } = props;
   const tool = useTool(stores.tools.newDnsLookup);
-  const { form, submit } = useToolForm(dnsForm, { host, type: 'A', server: '' }, request =>
-    tool.start(request),
-  );
+  const { form, submit } = useToolForm(dnsForm, { host, type: 'A', server: '' }, tool);
   const { field: type } = useController({ control: form.control, name: 'type' });
   const [usualServer] = networkServers(stores.network);
   const { report } = tool;

@@ -1,6 +1,7 @@
 import SearchX from 'lucide-react-native/icons/search-x';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { counted } from '../../text/numberText';
 import { Badge } from '../../ui/Badge';
 import { Notice } from '../../ui/Notice';
 import { Section } from '../../ui/Section';
@@ -9,7 +10,6 @@ import { SPACE } from '../../ui/theme';
 import { DNS_FAILURE_TEXTS, NO_RECORDS, sourceText } from '../dns/dnsText';
 import type { DnsReport, FoundRecord } from '../dns/lookUp';
 import { lines } from '../facts';
-import { counted } from '../numberText';
 
 export function DnsResult({ report }: { report: DnsReport }): ReactElement {
   const { host, type, records, failure } = report;

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { FormProvider } from 'react-hook-form';
+import { parseTarget } from '../../net/typedTarget';
 import { FormField } from '../../ui/FormField';
 import { endpointForm, type Endpoint } from '../forms';
 import type { Tool } from '../Tool';
@@ -20,16 +21,24 @@ interface Props<Report> extends ToolScreenProps {
 /** The form of a tool that works on one port of one host. */
 export function EndpointForm<Report>(props: Props<Report>): ReactElement {
   const { stores, host = '', port = FIRST_PORT, tool, entry, copyText } = props;
-  const { form, submit } = useToolForm(endpointForm, { host, port: String(port) }, request =>
-    tool.start(request),
-  );
+  const { form, submit } = useToolForm(endpointForm, { host, port: String(port) }, tool);
+
+  // Not on each keystroke: on the way to fd00:12::5, the text reads as host fd00 with port 12.
+  function takePortFromHost(): void {
+    const target = parseTarget(form.getValues('host'));
+    if (!target.ok || target.value.port === undefined) return;
+    form.setValue('host', target.value.host);
+    form.setValue('port', String(target.value.port), { shouldValidate: true });
+  }
+
+  function start(): void {
+    takePortFromHost();
+    submit();
+  }
+
   return (
     <FormProvider {...form}>
-      <HostField
-        devices={stores.devices}
-        onSubmit={submit}
-        onPort={given => form.setValue('port', String(given), { shouldValidate: true })}
-      />
+      <HostField devices={stores.devices} onSubmit={start} onEntered={takePortFromHost} />
       <FormField
         control={form.control}
         name="port"
@@ -38,9 +47,9 @@ export function EndpointForm<Report>(props: Props<Report>): ReactElement {
         keyboardType="number-pad"
         returnKeyType="go"
         selectTextOnFocus
-        onSubmitEditing={submit}
+        onSubmitEditing={start}
       />
-      <RunControls tool={tool} entry={entry} copyText={copyText} onStart={submit} />
+      <RunControls tool={tool} entry={entry} copyText={copyText} onStart={start} />
     </FormProvider>
   );
 }

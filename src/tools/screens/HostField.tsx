@@ -3,6 +3,7 @@ import { observer } from 'mobx-react-lite';
 import { useController, useFormContext } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 import { parseTarget } from '../../net/typedTarget';
+import { isPasted } from '../../text/isPasted';
 import { Chips } from '../../ui/Chips';
 import { Field } from '../../ui/Field';
 import { IconButton } from '../../ui/IconButton';
@@ -15,24 +16,31 @@ interface Props {
   label?: string;
   placeholder?: string;
   onSubmit(): void;
-  /** Takes a port that is entered with the host, as in a URL. */
-  onPort?(port: number): void;
+  /** The user has pasted a host, or typed one to its end. */
+  onEntered?(): void;
 }
 
 /** The `host` of the form around it, with the known devices to choose from. */
 export const HostField = observer(function HostField(props: Props) {
-  const { devices, label = 'Host', placeholder = 'Address, name or URL', onSubmit, onPort } = props;
+  const {
+    devices,
+    label = 'Host',
+    placeholder = 'Address, name or URL',
+    onSubmit,
+    onEntered,
+  } = props;
   const { control } = useFormContext<{ host: string }>();
   const { field, fieldState } = useController({ control, name: 'host' });
   const choices = suggestionsFor(field.value, devices.suggestions);
 
   function change(text: string): void {
+    const pasted = isPasted(field.value, text);
     field.onChange(text);
-    const target = parseTarget(text);
-    if (target.ok && target.value.port !== undefined) onPort?.(target.value.port);
+    if (pasted) onEntered?.();
   }
 
-  function keepOnlyHost(): void {
+  function finish(): void {
+    onEntered?.();
     const target = parseTarget(field.value);
     if (target.ok) field.onChange(target.value.host);
   }
@@ -48,7 +56,7 @@ export const HostField = observer(function HostField(props: Props) {
         mono
         returnKeyType="go"
         onChangeText={change}
-        onEndEditing={keepOnlyHost}
+        onEndEditing={finish}
         onSubmitEditing={onSubmit}
         trailing={
           field.value !== '' && (

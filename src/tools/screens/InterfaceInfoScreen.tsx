@@ -3,12 +3,12 @@ import { observer } from 'mobx-react-lite';
 import { linkName } from '../../net/link';
 import type { NetworkStore } from '../../net/NetworkStore';
 import { CopyButton } from '../../ui/CopyButton';
+import { LampPanel } from '../../ui/LampPanel';
 import { Notice } from '../../ui/Notice';
 import { Screen } from '../../ui/Screen';
 import { interfaceFacts, interfacesText, interfaceTitle } from '../interfaces/interfaceText';
 import { CATALOGUE } from './catalogue';
 import { Facts } from './Facts';
-import { Verdict } from './Verdict';
 
 interface Props {
   network: NetworkStore;
@@ -21,7 +21,8 @@ export const InterfaceInfoScreen = observer(function InterfaceInfoScreen({ netwo
   return (
     <Screen>
       {link ? (
-        <Verdict
+        <LampPanel
+          large
           icon={CATALOGUE.InterfaceInfo.icon}
           lit
           title={linkName(link)}

@@ -33,7 +33,7 @@ function Column({ number, reply, scaleMs }: ColumnProps): ReactElement {
   const isLost = reply === 'lost';
   return (
     <View accessible aria-label={`Ping ${number}: ${text ?? 'not sent'}`} style={styles.column}>
-      <View style={[styles.track, { backgroundColor: isLost ? colors.dangerSoft : colors.raised }]}>
+      <View style={[styles.track, { backgroundColor: isLost ? colors.dangerSoft : colors.line }]}>
         {typeof reply === 'number' && (
           <View
             style={[
@@ -43,7 +43,7 @@ function Column({ number, reply, scaleMs }: ColumnProps): ReactElement {
           />
         )}
       </View>
-      <Text variant="captionStrong" tone={isLost ? 'danger' : 'text'} style={styles.time}>
+      <Text variant="captionStrong" tone={isLost ? 'danger' : 'text'} centred>
         {text ?? '–'}
       </Text>
     </View>
@@ -61,5 +61,4 @@ const styles = StyleSheet.create({
     width: SPACE.xxl,
   },
   bar: { minHeight: SPACE.xs },
-  time: { textAlign: 'center' },
 });

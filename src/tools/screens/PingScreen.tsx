@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { FormProvider } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 import { Card } from '../../ui/Card';
+import { LampPanel } from '../../ui/LampPanel';
 import { Notice } from '../../ui/Notice';
 import { Screen } from '../../ui/Screen';
 import { Text } from '../../ui/Text';
@@ -17,11 +18,10 @@ import { RunControls } from './RunControls';
 import type { ToolScreenProps } from './ToolStores';
 import { useTool } from './useTool';
 import { useToolForm } from './useToolForm';
-import { Verdict } from './Verdict';
 
 export const PingScreen = observer(function PingScreen({ stores, host = '' }: ToolScreenProps) {
   const tool = useTool(stores.tools.newPing, host ? { host } : undefined);
-  const { form, submit } = useToolForm(pingForm, { host }, request => tool.start(request));
+  const { form, submit } = useToolForm(pingForm, { host }, tool);
   const { report } = tool;
   return (
     <Screen>
@@ -49,14 +49,15 @@ function PingResult(props: { report: PingReport; isRunning: boolean }): ReactEle
   const note = methodNote(report.method);
   return (
     <>
-      <Verdict
+      <LampPanel
+        large
         icon={CATALOGUE.Ping.icon}
         lit={answers}
         title={answers ? 'Reachable' : silence}
         subject={placeText(report)}
       >
         <PingPlot replies={report.replies} />
-      </Verdict>
+      </LampPanel>
       {statistics.length > 0 && (
         <Card style={styles.statistics}>
           {statistics.map(({ label, value }) => (

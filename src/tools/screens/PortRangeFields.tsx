@@ -1,12 +1,11 @@
 import Lock from 'lucide-react-native/icons/lock';
 import { observer } from 'mobx-react-lite';
 import { useController, useFormContext } from 'react-hook-form';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import type { ProStatus } from '../../pro/ProStatus';
 import { Chips, type Choice } from '../../ui/Chips';
 import { Field } from '../../ui/Field';
-import { Text } from '../../ui/Text';
-import { SPACE } from '../../ui/theme';
+import { FieldLabel } from '../../ui/FieldLabel';
 import { isLocked, type PortRange } from '../ports/scanHost';
 
 const RANGES: Choice<PortRange>[] = [
@@ -35,9 +34,7 @@ export const PortRangeFields = observer(function PortRangeFields(props: Props) {
   return (
     <>
       <View>
-        <Text variant="captionStrong" tone="muted" aria-hidden style={styles.label}>
-          Ports to scan
-        </Text>
+        <FieldLabel>Ports to scan</FieldLabel>
         <Chips
           scrolls
           label="Ports to scan"
@@ -63,8 +60,4 @@ export const PortRangeFields = observer(function PortRangeFields(props: Props) {
       )}
     </>
   );
-});
-
-const styles = StyleSheet.create({
-  label: { paddingHorizontal: SPACE.xs },
 });

@@ -6,6 +6,7 @@ import type { PortFinding } from '../../scan/discovery/Finding';
 import { Lamp } from '../../ui/Lamp';
 import { Row } from '../../ui/Row';
 import { Text } from '../../ui/Text';
+import { useRoom } from '../../ui/useRoom';
 import { PORT_STATE_NAMES } from '../portText';
 import { PORT_ICONS } from './portIcons';
 
@@ -16,13 +17,14 @@ interface Props {
 
 export function PortRow({ finding, onGrabBanner }: Props): ReactElement {
   const { port, state, banner } = finding;
+  const { isNarrow } = useRoom();
   const isOpen = state === 'open';
   const title = [port, serviceName(port)].filter(Boolean).join(' · ');
   const detail = banner ? oneLine(banner) : undefined;
   const label = [`Port ${title}`, PORT_STATE_NAMES[state], detail].filter(Boolean).join(', ');
   const look = {
     title,
-    leading: <Lamp icon={PORT_ICONS[state]} lit={isOpen} size={40} />,
+    leading: !isNarrow && <Lamp icon={PORT_ICONS[state]} lit={isOpen} size={40} />,
     trailing: (
       <Text variant="captionStrong" tone={isOpen ? 'good' : 'muted'}>
         {PORT_STATE_NAMES[state]}

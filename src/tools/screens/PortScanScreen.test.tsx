@@ -64,11 +64,12 @@ test('more than 10,000 ports are refused at once', async () => {
   expect(home.engine.sent).toEqual([]);
 });
 
-test('a custom scan after Pro has lapsed opens the paywall', async () => {
+test('a custom scan after Pro has lapsed leads to the paywall', async () => {
   const home = await chooseCustom('80');
   await act(async () => home.platform.purchases.lapse());
 
   await tap('Scan ports');
+  await tap('See Pro plans');
 
   await see('Lifetime');
   expect(home.engine.sent).toEqual([]);

@@ -1,15 +1,16 @@
 import { observer } from 'mobx-react-lite';
 import { useMemo, type ReactElement } from 'react';
 import { FormProvider } from 'react-hook-form';
+import { withThousands } from '../../text/numberText';
+import { LampPanel } from '../../ui/LampPanel';
 import { ListScreen } from '../../ui/ListScreen';
 import { ProgressBar } from '../../ui/ProgressBar';
 import { useScreen } from '../../ui/ScreenContext';
 import { Text } from '../../ui/Text';
 import { portScanForm } from '../forms';
 import { placeText } from '../locate';
-import { withThousands } from '../numberText';
 import { portScanText, scanNote, scanSummary } from '../ports/portScanText';
-import type { PortScanReport, PortScanRequest } from '../ports/scanHost';
+import type { PortScanReport } from '../ports/scanHost';
 import { CATALOGUE } from './catalogue';
 import { HostField } from './HostField';
 import { PortRangeFields } from './PortRangeFields';
@@ -18,23 +19,17 @@ import { RunControls } from './RunControls';
 import type { ToolScreenProps } from './ToolStores';
 import { useTool } from './useTool';
 import { useToolForm } from './useToolForm';
-import { Verdict } from './Verdict';
 
 export const PortScanScreen = observer(function PortScanScreen(props: ToolScreenProps) {
   const { stores, host = '' } = props;
   const { navigation } = useScreen();
   const tool = useTool(stores.tools.newPortScan);
-  const { form, submit } = useToolForm(portScanForm, { host, range: 'top20' }, scan);
+  const { form, submit } = useToolForm(portScanForm, { host, range: 'top20' }, tool);
   const { report } = tool;
   const findings = useMemo(() => report?.open.concat(report.others ?? []) ?? [], [report]);
 
   function offerPro(): void {
     navigation.open('Paywall', { feature: 'portScan' });
-  }
-
-  async function scan(request: PortScanRequest): Promise<void> {
-    await tool.start(request);
-    if (tool.failure === 'needsPro') offerPro();
   }
 
   const header = (
@@ -71,12 +66,13 @@ function ScanVerdict(props: { report: PortScanReport; isRunning: boolean }): Rea
   const { open, others, progress } = report;
   if (!isRunning && progress === 0) return null;
   return (
-    <Verdict
+    <LampPanel
+      large
       icon={CATALOGUE.PortScan.icon}
       lit={open.length > 0}
       title={`${withThousands(open.length)} open`}
       subject={placeText(report)}
-      meaning={scanNote(report)}
+      detail={scanNote(report)}
     >
       {isRunning && (
         <ProgressBar label="Ports probed" done={Math.round(100 * progress)} total={100} />
@@ -84,6 +80,6 @@ function ScanVerdict(props: { report: PortScanReport; isRunning: boolean }): Rea
       <Text variant="caption" tone="muted">
         {isRunning && others ? 'Reading banners…' : scanSummary(report)}
       </Text>
-    </Verdict>
+    </LampPanel>
   );
 }

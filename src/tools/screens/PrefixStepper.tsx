@@ -2,10 +2,10 @@ import Minus from 'lucide-react-native/icons/minus';
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { counted } from '../../text/numberText';
 import { IconButton } from '../../ui/IconButton';
 import { Text } from '../../ui/Text';
 import { RADIUS, SPACE, useColors } from '../../ui/theme';
-import { counted } from '../numberText';
 import { ADDRESS_BITS } from '../subnet/typedSubnet';
 
 interface Props {
@@ -44,7 +44,7 @@ export function PrefixStepper({ prefixLength, onChange }: Props): ReactElement {
           onPress={() => onChange(prefixLength + 1)}
         />
       </View>
-      <Text variant="caption" tone="muted" style={styles.legend}>
+      <Text variant="caption" tone="muted" centred>
         {counted(prefixLength, 'network bit')}, {counted(ADDRESS_BITS - prefixLength, 'host bit')}
       </Text>
     </View>
@@ -56,5 +56,4 @@ const styles = StyleSheet.create({
   bits: { flex: 1, flexDirection: 'row', gap: 2 },
   bit: { borderRadius: RADIUS.pill, flex: 1, height: SPACE.xl },
   startsOctet: { marginLeft: SPACE.xs },
-  legend: { textAlign: 'center' },
 });

@@ -9,6 +9,7 @@ import { CopyButton } from '../../ui/CopyButton';
 import { EmptyState } from '../../ui/EmptyState';
 import { Notice } from '../../ui/Notice';
 import { PermissionNotice } from '../../ui/PermissionNotice';
+import { useScreen } from '../../ui/ScreenContext';
 import { Text } from '../../ui/Text';
 import { SPACE, useColors } from '../../ui/theme';
 import type { Tool } from '../Tool';
@@ -19,6 +20,7 @@ const FAILURE_TITLES: Partial<Record<ToolFailure, string>> = {
   networkDown: 'No connection.',
   noWifi: 'Not on Wi-Fi.',
   unknownHost: 'Host not found.',
+  unknownServer: 'DNS server not found.',
   needsPro: 'This scan needs Pro.',
 };
 
@@ -61,7 +63,7 @@ export const RunControls = observer(function RunControls(props: Props) {
         />
       )}
       {state.status === 'stopped' && (
-        <Text variant="caption" tone="muted" role="status" style={styles.stopped}>
+        <Text variant="caption" tone="muted" role="status" centred>
           Stopped before the end.
         </Text>
       )}
@@ -71,12 +73,21 @@ export const RunControls = observer(function RunControls(props: Props) {
 });
 
 function FailureNotice({ failure }: { failure: ToolFailure }): ReactElement {
+  const { navigation } = useScreen();
   if (failure === 'permissionDenied') return <PermissionNotice />;
   const title = FAILURE_TITLES[failure] ?? 'That did not finish.';
-  return <Notice kind="error" title={title} detail={TOOL_FAILURE_TEXTS[failure]} />;
+  return (
+    <Notice kind="error" title={title} detail={TOOL_FAILURE_TEXTS[failure]}>
+      {failure === 'needsPro' && (
+        <Button
+          label="See Pro plans"
+          onPress={() => navigation.open('Paywall', { feature: 'portScan' })}
+        />
+      )}
+    </Notice>
+  );
 }
 
 const styles = StyleSheet.create({
   wait: { margin: SPACE.xl },
-  stopped: { textAlign: 'center' },
 });

@@ -1,3 +1,4 @@
+import { fireEvent } from '@testing-library/react-native';
 import { launchTool } from '../../../test/tools/launchTool';
 import { fill, onScreen, see, tap } from '../../../test/user';
 
@@ -36,6 +37,15 @@ test('an address that waits for its CIDR gets a hint, not an error', async () =>
 
   await see(/^Add a CIDR/);
   expect(onScreen().queryByRole('alert')).toBeNull();
+});
+
+test('a mask that stops short is an error once it is submitted', async () => {
+  await fill(FIELD, '192.168.1.77 255.255.255.19');
+  expect(onScreen().queryByRole('alert')).toBeNull();
+
+  fireEvent(onScreen().getByLabelText(FIELD), 'submitEditing');
+
+  expect(onScreen().getByRole('alert')).toHaveTextContent(/255\.255\.255\.19 has gaps/);
 });
 
 test('the stepper changes the prefix and keeps the address', async () => {

@@ -1,33 +1,41 @@
 import { useState, type ReactElement } from 'react';
 import type { NetworkStore } from '../../net/NetworkStore';
 import { subnetOf } from '../../net/subnet';
+import { counted } from '../../text/numberText';
 import { CopyButton } from '../../ui/CopyButton';
 import { Field } from '../../ui/Field';
+import { LampPanel } from '../../ui/LampPanel';
 import { Screen } from '../../ui/Screen';
-import { counted } from '../numberText';
 import { subnetFacts, subnetText } from '../subnet/subnetText';
-import { isUnfinished, parseSubnet, type TypedSubnet } from '../subnet/typedSubnet';
+import { ADD_SIZE, isUnfinished, parseSubnet, type TypedSubnet } from '../subnet/typedSubnet';
 import { CATALOGUE } from './catalogue';
 import { Facts } from './Facts';
 import { PrefixStepper } from './PrefixStepper';
-import { Verdict } from './Verdict';
 
 export function SubnetCalculatorScreen({ network }: { network: NetworkStore }): ReactElement {
   const [typed, setTyped] = useState(() => (network.link ? cidrText(network.link.ipv4) : ''));
+  const [isSubmitted, setIsSubmitted] = useState(false);
   const parsed = parseSubnet(typed);
-  const problem = parsed.ok ? undefined : parsed.problem;
+  const isWrong = !parsed.ok && (isSubmitted || !isUnfinished(typed));
+
+  function change(text: string): void {
+    setTyped(text);
+    setIsSubmitted(false);
+  }
+
   return (
     <Screen>
       <Field
         label="Address with CIDR or mask"
         placeholder="192.168.1.77/26"
         value={typed}
-        hint={problem}
-        error={isUnfinished(typed) ? undefined : problem}
+        hint={parsed.ok ? undefined : ADD_SIZE}
+        error={isWrong ? parsed.problem : undefined}
         mono
         keyboardType="numbers-and-punctuation"
         returnKeyType="done"
-        onChangeText={setTyped}
+        onChangeText={change}
+        onSubmitEditing={() => setIsSubmitted(true)}
       />
       {parsed.ok && (
         <SubnetResult {...parsed.value} onChange={changed => setTyped(cidrText(changed))} />
@@ -44,7 +52,8 @@ function SubnetResult({ address, prefixLength, onChange }: ResultProps): ReactEl
   const subnet = subnetOf(address, prefixLength);
   return (
     <>
-      <Verdict
+      <LampPanel
+        large
         icon={CATALOGUE.SubnetCalculator.icon}
         lit
         title={counted(subnet.usableCount, 'host')}
@@ -54,7 +63,7 @@ function SubnetResult({ address, prefixLength, onChange }: ResultProps): ReactEl
           prefixLength={prefixLength}
           onChange={length => onChange({ address, prefixLength: length })}
         />
-      </Verdict>
+      </LampPanel>
       <Facts facts={subnetFacts(subnet)} />
       <CopyButton text={subnetText(subnet)} />
     </>

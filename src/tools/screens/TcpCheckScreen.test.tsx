@@ -12,6 +12,10 @@ async function check(port) {
   return home;
 }
 
+async function typeHost(text) {
+  for (let length = 1; length <= text.length; length++) await fill('Host', text.slice(0, length));
+}
+
 test.each([
   ['22', 'Open', '4.0 ms', /A service is listening/],
   ['23', 'Closed', '4.0 ms', /it refused the connection/],
@@ -28,6 +32,15 @@ test('a port out of range is explained', async () => {
   await check('65536');
 
   await see('A port is a number from 1 to 65535.');
+});
+
+test('a refused host takes the earlier verdict away', async () => {
+  await check('22');
+
+  await fill('Host', '192.168.1.256');
+  await tap('Check');
+
+  expect(onScreen().queryByText('Open')).toBeNull();
 });
 
 test('Copy gives the verdict', async () => {
@@ -49,4 +62,22 @@ test.each([
   await fill('Host', pasted);
 
   expect(onScreen().getByLabelText('Port')).toHaveDisplayValue(port);
+});
+
+test('typing an IPv6 address leaves the port alone', async () => {
+  await launchTool('TCP Check');
+
+  await typeHost('fd00:12::5');
+
+  expect(onScreen().getByLabelText('Port')).toHaveDisplayValue('80');
+});
+
+test('a port typed after the host is the one that is checked', async () => {
+  const home = await launchTool('TCP Check', HOSTS);
+  await typeHost('192.168.1.5:22');
+
+  await tap('Check');
+  await home.wait(1);
+
+  await see('Open');
 });

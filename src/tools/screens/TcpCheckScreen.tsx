@@ -1,5 +1,6 @@
 import { observer } from 'mobx-react-lite';
 import { hostAndPort } from '../../net/typedTarget';
+import { LampPanel } from '../../ui/LampPanel';
 import { Screen } from '../../ui/Screen';
 import { PORT_STATE_MEANINGS, PORT_STATE_NAMES } from '../portText';
 import { tcpFacts, tcpText } from '../tcp/tcpText';
@@ -9,7 +10,6 @@ import { Facts } from './Facts';
 import { PORT_ICONS } from './portIcons';
 import type { ToolScreenProps } from './ToolStores';
 import { useTool } from './useTool';
-import { Verdict } from './Verdict';
 
 export const TcpCheckScreen = observer(function TcpCheckScreen(props: ToolScreenProps) {
   const tool = useTool(props.stores.tools.newTcpCheck);
@@ -24,12 +24,13 @@ export const TcpCheckScreen = observer(function TcpCheckScreen(props: ToolScreen
       />
       {report && (
         <>
-          <Verdict
+          <LampPanel
+            large
             icon={PORT_ICONS[report.state]}
             lit={report.state === 'open'}
             title={PORT_STATE_NAMES[report.state]}
             subject={hostAndPort(report.host, report.port)}
-            meaning={PORT_STATE_MEANINGS[report.state]}
+            detail={PORT_STATE_MEANINGS[report.state]}
           />
           <Facts facts={tcpFacts(report)} />
         </>

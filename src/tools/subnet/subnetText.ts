@@ -1,6 +1,6 @@
 import type { Subnet } from '../../net/subnet';
+import { withThousands } from '../../text/numberText';
 import { factsText, knownFacts, lines, type FactLine } from '../facts';
-import { withThousands } from '../numberText';
 
 export function subnetFacts(subnet: Subnet): FactLine[] {
   return knownFacts({

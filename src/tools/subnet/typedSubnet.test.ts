@@ -64,10 +64,10 @@ test('any typed CIDR gives the network, broadcast and mask that ipaddr.js does',
   fc.assert(property, SEEDED);
 });
 
-test("no keystroke on the way to a valid subnet's last number is an error", () => {
+test('no keystroke on the way to a valid subnet is an error', () => {
   const property = fc.property(fc.ipV4(), prefixLengths, fc.boolean(), (ip, length, asMask) => {
     const whole = asMask ? `${ip} ${maskOf(length)}` : `${ip}/${length}`;
-    const steps = [...whole.replace(/\d+$/, '')].map((_, index) => whole.slice(0, index + 1));
+    const steps = [...whole].map((_, index) => whole.slice(0, index + 1));
 
     expect(steps.filter(step => !parseSubnet(step).ok && !isUnfinished(step))).toEqual([]);
   });

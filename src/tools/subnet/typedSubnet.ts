@@ -5,10 +5,13 @@ import { parseIpv4 } from '../../net/typedHost';
 import { tidy } from '../../net/typedText';
 
 export const ADDRESS_BITS = 32;
+export const ADD_SIZE = 'Add a CIDR like /24, or a mask like 255.255.255.0.';
 
 const SEPARATOR = / ?[/,] ?| (?:(?:subnet |net)?mask:? )?/i;
 const UNFINISHED_ADDRESS = /^(\d{1,3}\.){0,3}$|^\d{1,3}(\.\d{1,3}){0,2}$/;
-const MASK_START = /^(0|128|192|224|240|248|252|254|255)\b/;
+const MASKS = Array.from({ length: ADDRESS_BITS + 1 }, (_, prefixLength) =>
+  ipaddr.IPv4.subnetMaskFromPrefixLength(prefixLength).toString(),
+);
 
 export interface TypedSubnet {
   address: string;
@@ -21,7 +24,7 @@ export function parseSubnet(typed: string): Parsed<TypedSubnet> {
   if (addressText.includes('::')) return refuse('The calculator takes IPv4 addresses only.');
   const address = parseIpv4(addressText);
   if (!address.ok) return address;
-  if (size === '') return refuse('Add a CIDR like /24, or a mask like 255.255.255.0.');
+  if (size === '') return refuse(ADD_SIZE);
   if (rest.length > 0) return refuse('Enter one address with one CIDR or mask.');
   const prefixLength = size.includes('.') ? parseMask(size) : parseCidr(size);
   if (!prefixLength.ok) return prefixLength;
@@ -33,7 +36,7 @@ export function isUnfinished(typed: string): boolean {
   const [address = '', size, ...rest] = partsOf(typed);
   if (!parseIpv4(address).ok) return size === undefined && UNFINISHED_ADDRESS.test(address);
   if (rest.length > 0) return false;
-  return !size || (MASK_START.test(size) && UNFINISHED_ADDRESS.test(size));
+  return !size || MASKS.some(mask => mask.startsWith(size));
 }
 
 function partsOf(typed: string): string[] {

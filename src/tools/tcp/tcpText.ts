@@ -1,7 +1,7 @@
 import { serviceName } from '../../net/ports/serviceName';
 import { hostAndPort } from '../../net/typedTarget';
+import { msText } from '../../text/numberText';
 import { factsText, knownFacts, lines, type FactLine } from '../facts';
-import { msText } from '../numberText';
 import { PORT_STATE_MEANINGS, PORT_STATE_NAMES } from '../portText';
 import { CHECK_TIMEOUT_MS, type TcpReport } from './checkPort';
 

@@ -1,11 +1,15 @@
-import { DARK, LIGHT } from './theme';
+import { DARK, LIGHT } from './colors';
 
 const WCAG_AA = 4.5;
+const WCAG_AA_FOR_SHAPES = 3;
 
+const THEMES = [
+  ['light', LIGHT],
+  ['dark', DARK],
+];
+const FILLS = ['ground', 'surface', 'raised', 'accentSoft', 'dangerSoft'];
 const PAIRS = [
-  ...['text', 'muted', 'accent', 'good', 'danger'].flatMap(tone =>
-    ['ground', 'surface', 'raised', 'accentSoft', 'dangerSoft'].map(fill => [tone, fill]),
-  ),
+  ...['text', 'muted', 'accent', 'good', 'danger'].flatMap(tone => FILLS.map(fill => [tone, fill])),
   ['onFlame', 'flame'],
 ];
 
@@ -21,11 +25,14 @@ function contrast(...colors) {
   return Math.max(...levels) / Math.min(...levels);
 }
 
-test.each([
-  ['light', LIGHT],
-  ['dark', DARK],
-])('all text in the %s theme meets WCAG AA on every fill', (_name, colors) => {
+test.each(THEMES)('all text in the %s theme meets WCAG AA on every fill', (_name, colors) => {
   const faint = PAIRS.filter(([tone, fill]) => contrast(colors[tone], colors[fill]) < WCAG_AA);
+
+  expect(faint).toEqual([]);
+});
+
+test.each(THEMES)('the edges of controls stand out in the %s theme', (_name, colors) => {
+  const faint = FILLS.filter(fill => contrast(colors.outline, colors[fill]) < WCAG_AA_FOR_SHAPES);
 
   expect(faint).toEqual([]);
 });
