@@ -101,3 +101,9 @@ test('a server that does not speak TLS fails the handshake', async () => {
 
   await expect(read(port, { tls: true })).rejects.toMatchObject({ kind: 'tlsFailed' });
 });
+
+test('a server that accepts and never answers fails the handshake', async () => {
+  const reading = read(await serveTcp(), { tls: true, timeoutMs: 500 });
+
+  await expect(reading).rejects.toMatchObject({ kind: 'tlsFailed' });
+});

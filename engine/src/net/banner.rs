@@ -6,7 +6,7 @@ use tokio::time::{Instant, timeout_at};
 
 use super::sockets::Sockets;
 use super::{address, tls};
-use crate::error::Result;
+use crate::error::{Error, ErrorKind, Result};
 use crate::messages::{Banner, BannerRequest};
 
 pub async fn read(sockets: &Sockets, request: BannerRequest) -> Result<Banner> {
@@ -17,7 +17,10 @@ pub async fn read(sockets: &Sockets, request: BannerRequest) -> Result<Banner> {
 
     let (bytes, certificate) = if request.tls == Some(true) {
         let handshake = tls::handshake(stream, request.server_name.as_deref(), peer.ip());
-        let (stream, certificate) = timeout_at(deadline, handshake).await??;
+        // `TimedOut` would say that the port never accepted.
+        let (stream, certificate) = timeout_at(deadline, handshake)
+            .await
+            .map_err(|_| Error::new(ErrorKind::TlsFailed, "The handshake took too long."))??;
         (exchange(stream, &request, deadline).await, certificate)
     } else {
         (exchange(stream, &request, deadline).await, None)
