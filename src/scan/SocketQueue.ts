@@ -1,13 +1,16 @@
-import pLimit from 'p-limit';
 import { failureCause } from './outcome';
 
 const PAUSE_MS = 100;
 // Together longer than any probe, so that sockets which another scan holds come free in time.
 const MAX_PAUSES = 50;
 
-/** Runs engine calls at once while the phone has sockets for them, and in turn when it runs out. */
+/**
+ * Runs engine calls at once while the phone has sockets for them, and in turn when it runs out.
+ * Every probe passes here, and p-limit would cost each more than the rest of its way.
+ */
 export class SocketQueue {
-  private readonly limit = pLimit(Infinity);
+  private readonly waiting: (() => void)[] = [];
+  private capacity = Infinity;
   private inUse = 0;
   private pauses = 0;
 
@@ -15,36 +18,39 @@ export class SocketQueue {
 
   async run<Result>(call: () => Promise<Result>): Promise<Result> {
     for (;;) {
-      const attempt = await this.limit(() => this.attempt(call));
-      if (attempt) return attempt.result;
+      if (this.inUse < this.capacity) this.inUse += 1;
+      else await new Promise<void>(resolve => this.waiting.push(resolve));
+      try {
+        const result = await call();
+        this.recover();
+        return result;
+      } catch (error) {
+        if (failureCause(error) !== 'outOfSockets' || this.pauses >= MAX_PAUSES) throw error;
+        const othersInUse = this.inUse - 1;
+        this.capacity = Math.max(1, othersInUse);
+        if (othersInUse === 0) await this.pause();
+      } finally {
+        this.release();
+      }
     }
   }
 
-  private async attempt<Result>(call: () => Promise<Result>) {
-    this.inUse += 1;
-    try {
-      const result = await call();
-      this.recover();
-      return { result };
-    } catch (error) {
-      if (failureCause(error) !== 'outOfSockets' || this.pauses >= MAX_PAUSES) throw error;
-    } finally {
-      this.inUse -= 1;
-    }
-    await this.backOff();
-    return undefined;
-  }
-
-  private async backOff(): Promise<void> {
-    this.limit.concurrency = Math.max(1, this.inUse);
-    if (this.inUse > 0) return;
+  private pause(): Promise<void> {
     this.pauses += 1;
-    await this.sleep(PAUSE_MS);
+    return this.sleep(PAUSE_MS);
   }
 
   /** The shortage may have passed, so each success makes room for one more call. */
   private recover(): void {
     this.pauses = 0;
-    if (this.limit.pendingCount > 0) this.limit.concurrency += 1;
+    if (this.waiting.length > 0) this.capacity += 1;
+  }
+
+  private release(): void {
+    this.inUse -= 1;
+    while (this.waiting.length > 0 && this.inUse < this.capacity) {
+      this.inUse += 1;
+      this.waiting.shift()?.();
+    }
   }
 }
