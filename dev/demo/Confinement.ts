@@ -91,7 +91,7 @@ export class Confinement {
   private async ping({ ip, timeoutMs }: RequestFor<'icmpPing'>): Promise<string> {
     const device = this.deviceAt(ip);
     const rttMs = await this.wait(device ? device.spec.pingMs : timeoutMs);
-    return success(device && { rttMs });
+    return success(device ? { rttMs } : {});
   }
 
   private async askDns(request: RequestFor<'dnsLookup'>): Promise<string> {

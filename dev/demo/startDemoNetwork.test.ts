@@ -73,7 +73,7 @@ test('the engine and an SSH host agree on its fingerprint', async () => {
 test('a device that is powered off answers nothing', async () => {
   demo.devices.nas.powerOff();
 
-  expect(await demo.engine.icmpPing('192.168.1.5', 10)).toBeUndefined();
+  expect(await demo.engine.icmpPing('192.168.1.5', 10)).toEqual({});
   expect(await demo.engine.tcpProbe('192.168.1.5', 445, 10)).toMatchObject({ state: 'filtered' });
 });
 
@@ -82,7 +82,7 @@ test('a device that is powered on again answers', async () => {
 
   demo.devices.nas.powerOn();
 
-  expect(await demo.engine.icmpPing('192.168.1.5', PATIENT_MS)).toBeDefined();
+  expect(await demo.engine.icmpPing('192.168.1.5', PATIENT_MS)).toHaveProperty('rttMs');
 });
 
 test('stopping ends a probe that waits in silence', async () => {

@@ -89,8 +89,8 @@ export interface Engine {
   setLocalNetwork(network: LocalNetwork | undefined): Promise<void>;
   /** The phone's own failures are errors, never states. */
   tcpProbe(ip: string, port: number, timeoutMs: number): Promise<Probe>;
-  /** Sends one echo. Gives nothing if no reply comes in time. */
-  icmpPing(ip: string, timeoutMs: number): Promise<Echo | undefined>;
+  /** Sends one echo. Silence is no error. */
+  icmpPing(ip: string, timeoutMs: number): Promise<Echo>;
   /**
    * Gives the whole answer, with any CNAME records that lead to it.
    * For PTR, `name` may be an address, which is looked up in reverse.

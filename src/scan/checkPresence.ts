@@ -75,7 +75,8 @@ class Round<Device extends KnownDevice> {
   private async answersEcho(ip: string): Promise<boolean> {
     if (!this.isEvidence(ip, ECHO_ANSWER)) return false;
     for (const timeoutMs of ECHO_TIMEOUTS_MS) {
-      if (await sendEcho(this.run, ip, timeoutMs)) return true;
+      const { rttMs } = await sendEcho(this.run, ip, timeoutMs);
+      if (rttMs !== undefined) return true;
     }
     return false;
   }

@@ -18,11 +18,11 @@ export async function probePort(
 }
 
 /** A system may forbid ping alone. If it forbids the whole network, the port probes say so. */
-export async function sendEcho(run: Run, ip: string, timeoutMs: number): Promise<Echo | undefined> {
+export async function sendEcho(run: Run, ip: string, timeoutMs: number): Promise<Echo> {
   try {
     return await run.call(engine => engine.icmpPing(ip, timeoutMs));
   } catch (error) {
-    if (['hostUnreachable', 'notPermitted'].includes(errorKind(error))) return undefined;
+    if (['hostUnreachable', 'notPermitted'].includes(errorKind(error))) return {};
     throw error;
   }
 }

@@ -39,6 +39,8 @@ export class FakeNetwork {
   middlebox: FakeHost | undefined;
   dnsRecords: DnsRecord[] = [];
   dnsDown = false;
+  /** A silent echo tells whether it got past ARP, as on Android. */
+  tellsOfArp = false;
   /** Every call rejects with this, or every echo, or every browse. */
   failure: ErrorKind | undefined;
   echoFailure: ErrorKind | undefined;
@@ -70,7 +72,8 @@ export class FakeNetwork {
     this.send({ kind: 'echo', ip }, async packet => {
       if (this.echoFailure) throw new EngineError(this.echoFailure);
       const rttMs = await this.reply(packet, this.hostAt(ip)?.echo !== false, timeoutMs);
-      return rttMs === undefined ? undefined : { rttMs };
+      if (rttMs !== undefined) return { rttMs };
+      return this.tellsOfArp ? { hasLeft: this.hostAt(ip) !== undefined } : {};
     });
 
   readBanner = (ip, port, { send, tls, timeoutMs, maxBytes }) =>

@@ -25,7 +25,15 @@ export type PortState = "open" | "closed" | "filtered";
 
 export type Probe = { state: PortState, rttMs: number, };
 
-export type Echo = { rttMs: number, };
+export type Echo = {
+/**
+ * Absent if no reply came in time.
+ */
+rttMs?: number,
+/**
+ * After a time-out, false if the request was still waiting for ARP. iOS does not tell.
+ */
+hasLeft?: boolean, };
 
 export type BannerRequest = { ip: string, port: number,
 /**

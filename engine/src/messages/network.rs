@@ -34,11 +34,16 @@ pub struct Probe {
     pub rtt_ms: f64,
 }
 
-#[derive(Serialize)]
-#[cfg_attr(test, derive(ts_rs::TS))]
+#[derive(Default, Serialize)]
+#[cfg_attr(test, derive(ts_rs::TS), ts(optional_fields))]
 #[serde(rename_all = "camelCase")]
 pub struct Echo {
-    pub rtt_ms: f64,
+    /// Absent if no reply came in time.
+    #[serde(skip_serializing_if = "Option::is_none")]
+    pub rtt_ms: Option<f64>,
+    /// After a time-out, false if the request was still waiting for ARP. iOS does not tell.
+    #[serde(skip_serializing_if = "Option::is_none")]
+    pub has_left: Option<bool>,
 }
 
 #[derive(Deserialize)]

@@ -36,7 +36,7 @@ const V6: Icmp = Icmp {
     reply_type: 129,
 };
 
-pub async fn ping(sockets: &Sockets, ip: String, limit: Duration) -> Result<Option<Echo>> {
+pub async fn ping(sockets: &Sockets, ip: String, limit: Duration) -> Result<Echo> {
     let peer = address::parse(&ip, 0)?;
     let icmp = if peer.is_ipv4() { V4 } else { V6 };
     let socket = sockets.connect_datagrams(peer, icmp.protocol)?;
@@ -45,15 +45,42 @@ pub async fn ping(sockets: &Sockets, ip: String, limit: Duration) -> Result<Opti
     socket.writable().await?;
     let start = Instant::now();
     socket.send(&icmp.request(&payload)).await?;
-    Ok(
-        match timeout(limit, icmp.wait_for_reply(&socket, &payload)).await {
-            Ok(Ok(())) => Some(Echo {
-                rtt_ms: start.elapsed().as_secs_f64() * 1000.0,
-            }),
-            // An error on receiving is a router's or a firewall's refusal.
-            Ok(Err(_)) | Err(_) => None,
-        },
-    )
+    let mut echo = Echo::default();
+    match timeout(limit, icmp.wait_for_reply(&socket, &payload)).await {
+        Ok(Ok(())) => echo.rtt_ms = Some(start.elapsed().as_secs_f64() * 1000.0),
+        // An error on receiving is a router's or a firewall's refusal.
+        Ok(Err(_)) => {}
+        Err(_) => echo.has_left = unsent_bytes(&socket).map(|bytes| bytes == 0),
+    }
+    Ok(echo)
+}
+
+#[cfg(any(target_os = "linux", target_os = "android"))]
+fn unsent_bytes(socket: &UdpSocket) -> Option<u32> {
+    use std::os::fd::AsRawFd;
+
+    // The libc crate lacks it for Android.
+    const SO_MEMINFO: libc::c_int = 55;
+
+    let mut counters = [0u32; 3];
+    let mut length = size_of_val(&counters) as libc::socklen_t;
+    // SAFETY: the system writes at most `length` bytes, which is the size of `counters`.
+    let status = unsafe {
+        libc::getsockopt(
+            socket.as_raw_fd(),
+            libc::SOL_SOCKET,
+            SO_MEMINFO,
+            counters.as_mut_ptr().cast(),
+            &mut length,
+        )
+    };
+    let [_unread, _receive_limit, unsent] = counters;
+    (status == 0).then_some(unsent)
+}
+
+#[cfg(not(any(target_os = "linux", target_os = "android")))]
+fn unsent_bytes(_: &UdpSocket) -> Option<u32> {
+    None
 }
 
 impl Icmp {

@@ -17,9 +17,9 @@ export class Findings {
     this.report({ ...finding, mdnsName: finding.mdnsName ?? usualHostname(finding.services) });
   }
 
-  notePort(ip: string, found: PortFinding): void {
-    const others = this.of(ip).ports.filter(({ port }) => port !== found.port);
-    this.note(ip, { ports: [...others, found].sort((a, b) => a.port - b.port) });
+  notePorts(ip: string, found: PortFinding[]): void {
+    const others = this.of(ip).ports.filter(({ port }) => !found.some(each => each.port === port));
+    this.note(ip, { ports: [...others, ...found].sort((a, b) => a.port - b.port) });
   }
 
   noteService(ip: string, service: MdnsService): void {

@@ -3,100 +3,70 @@ import pLimit from 'p-limit';
 import { probePort } from '../probes';
 import type { Run } from '../Run';
 import { HOSTS_AT_ONCE, PROBE_TIMEOUT_MS, QUICK_PORTS } from '../sweep';
-
-type PortListener = (ip: string, port: number, state: PortState) => void;
+import type { PortFinding } from './Finding';
 
 interface Listeners {
-  /** The first try of a quick port, which every address gets alike. */
-  onQuickProbe: PortListener;
-  /** The settled state of a port of a device that `examine` was given. */
-  onDevicePort: PortListener;
+  onProbe(ip: string, port: number, state: PortState): void;
   onAddressProbed(): void;
+  /** Hands over the tries of each device that `noteDevice` was given, once they have begun. */
+  onDeviceTries(ip: string, tries: Promise<PortFinding>[]): void;
 }
 
-type Tries = Map<number, Promise<PortState>>;
-type Turn = { examination?: Promise<void> };
-
-/** Tries the quick ports of every address. Devices that are known to be there go first. */
+/**
+ * Gives every address a turn, in which each quick port is tried once. Devices that are known to be
+ * there, and addresses that are likely to hold one, go before the rest.
+ */
 export class PortSweep {
   private readonly limit = pLimit(HOSTS_AT_ONCE);
-  private readonly waitingDevices: string[] = [];
-  private readonly waitingAddresses: string[] = [];
-  private readonly quickTries = new Map<string, Tries>();
-  private readonly addressesInTurn = new Map<string, Turn>();
-  private readonly devicePorts: number[];
+  private readonly waiting = new Set<string>();
+  private readonly waitingLikely = new Set<string>();
+  private readonly waitingDevices = new Set<string>();
+  private readonly tries = new Map<string, Promise<PortFinding>[]>();
 
   constructor(
     private readonly run: Run,
-    extraPorts: readonly number[],
     private readonly listeners: Listeners,
-  ) {
-    this.devicePorts = [...new Set([...QUICK_PORTS, ...extraPorts])];
-  }
+  ) {}
 
-  sweep(ip: string): void {
-    this.waitingAddresses.push(ip);
-    this.addTurn();
-  }
-
-  /** Also tries the extra ports, and gives each port that times out one more try. */
-  examine(ip: string): void {
-    const turn = this.addressesInTurn.get(ip);
-    if (turn) {
-      turn.examination = this.settlePorts(ip);
-      this.run.waitFor(turn.examination);
-    } else {
-      this.waitingDevices.push(ip);
-      this.addTurn();
-    }
-  }
-
-  /** Whose turn it is gets decided only when the turn comes. */
-  private addTurn(): void {
+  addAddress(ip: string): void {
+    this.waiting.add(ip);
     this.run.waitFor(this.limit(() => this.takeTurn()));
   }
 
+  prefer(ip: string): void {
+    if (!this.tries.has(ip)) this.waitingLikely.add(ip);
+  }
+
+  noteDevice(ip: string): void {
+    const tries = this.tries.get(ip);
+    if (tries) this.listeners.onDeviceTries(ip, tries);
+    else this.waitingDevices.add(ip);
+  }
+
+  /** Whose turn it is gets decided only when the turn comes. */
   private async takeTurn(): Promise<void> {
-    const device = this.waitingDevices.shift();
-    if (device) return this.settlePorts(device);
-    const ip = this.waitingAddresses.shift();
-    if (ip && !this.quickTries.has(ip)) return this.probeAddress(ip);
+    const queues = this.queuesInOrder();
+    const [ip] = queues.find(queue => queue.size > 0) ?? [];
+    if (ip === undefined) return;
+
+    const tries = QUICK_PORTS.map(port => this.tryPort(ip, port));
+    this.tries.set(ip, tries);
+    if (this.waitingDevices.has(ip)) this.listeners.onDeviceTries(ip, tries);
+    queues.forEach(queue => queue.delete(ip));
+    await Promise.all(tries);
+    this.listeners.onAddressProbed();
   }
 
-  /** An address that proves to be a device keeps its turn until it has been examined. */
-  private async probeAddress(ip: string): Promise<void> {
-    const turn: Turn = {};
-    this.addressesInTurn.set(ip, turn);
-    await Promise.all(this.tryQuickPorts(ip).values());
-    this.addressesInTurn.delete(ip);
-    await turn.examination;
+  /** A likely address is not listed yet, so it is the most urgent, unless there is a crowd. */
+  private queuesInOrder(): Set<string>[] {
+    return this.waitingLikely.size <= HOSTS_AT_ONCE
+      ? [this.waitingLikely, this.waitingDevices, this.waiting]
+      : [this.waitingDevices, this.waitingLikely, this.waiting];
   }
 
-  private async settlePorts(ip: string): Promise<void> {
-    await Promise.all(this.devicePorts.map(port => this.settle(ip, port)));
-  }
-
-  private async settle(ip: string, port: number): Promise<void> {
-    const quickTries = this.quickTries.get(ip) ?? this.tryQuickPorts(ip);
-    let state = await (quickTries.get(port) ?? this.tryPort(ip, port));
-    if (state === 'filtered') state = await this.tryPort(ip, port);
-    this.listeners.onDevicePort(ip, port, state);
-  }
-
-  private tryQuickPorts(ip: string): Tries {
-    const tries: Tries = new Map(QUICK_PORTS.map(port => [port, this.tryQuickPort(ip, port)]));
-    this.quickTries.set(ip, tries);
-    this.run.waitFor(Promise.all(tries.values()).then(() => this.listeners.onAddressProbed()));
-    return tries;
-  }
-
-  private async tryQuickPort(ip: string, port: number): Promise<PortState> {
-    const state = await this.tryPort(ip, port);
-    this.listeners.onQuickProbe(ip, port, state);
-    return state;
-  }
-
-  private async tryPort(ip: string, port: number): Promise<PortState> {
-    return (await probePort(this.run, ip, port, PROBE_TIMEOUT_MS)).state;
+  private async tryPort(ip: string, port: number): Promise<PortFinding> {
+    const { state } = await probePort(this.run, ip, port, PROBE_TIMEOUT_MS);
+    this.listeners.onProbe(ip, port, state);
+    return { port, state };
   }
 }

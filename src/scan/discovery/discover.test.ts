@@ -20,6 +20,15 @@ describe('what is listed', () => {
     expect(listed).toEqual([HOST]);
   });
 
+  test('an address that answers only ARP is not listed', async () => {
+    const lan = fakeLan({ [HOST]: SILENT });
+    lan.network.tellsOfArp = true;
+
+    const { listed } = await lan.discover();
+
+    expect(listed).toEqual([]);
+  });
+
   test('the phone is listed without being probed', async () => {
     const lan = fakeLan();
 
@@ -82,6 +91,16 @@ describe('ports', () => {
     expect(new Set(states)).toEqual(new Set(['open']));
   });
 
+  test('a port is tried more than twice on a device that is seen to lose packets', async () => {
+    const lostTries = { 22: 3, 631: 1 };
+    const drops = ({ port }) => lan.sent({ ip: HOST, port }).length <= lostTries[port];
+    const lan = fakeLan({ [HOST]: { open: [22], drops } });
+
+    const { found } = await lan.discover();
+
+    expect(openPortsOf(found[HOST])).toEqual([22]);
+  });
+
   test('a port that stays silent twice is filtered', async () => {
     const lan = fakeLan({ [HOST]: { otherPorts: 'filtered' } });
 
@@ -101,10 +120,8 @@ describe('pace', () => {
     expect(lan.sent({ kind: 'tcp', port: 22, atMs: 0 })).toHaveLength(32);
   });
 
-  test('a /24 of forty devices takes at most eight turns of 400 ms', async () => {
-    const firewalled = hostsInARow(200, 10, { otherPorts: 'filtered' });
-
-    const { tookMs } = await fakeLan({ ...hostsInARow(100, 30), ...firewalled }).discover();
+  test('second tries and extra ports add no turn to the eight of a /24', async () => {
+    const { tookMs } = await fakeLan(hostsInARow(200, 40, { otherPorts: 'filtered' })).discover();
 
     expect(Math.round(tookMs / 400)).toBe(8);
   });
@@ -121,12 +138,31 @@ describe('pace', () => {
     expect(listedAtMs[HOST]).toBeLessThan(400);
   });
 
-  test('a device that has answered gets its ports probed in the next turn', async () => {
+  test('a device that has answered gets its quick ports probed in the next turn', async () => {
     const lan = fakeLan({ [HOST]: {} });
 
     await lan.discover();
 
+    expect(lan.sent({ ip: HOST, port: 22 })[0].atMs).toBe(400);
+  });
+
+  test('an address that answers ARP but not ping has the next turn', async () => {
+    const lan = fakeLan({ [HOST]: { ...SILENT, open: [445] } });
+    lan.network.tellsOfArp = true;
+
+    await lan.discover();
+
     expect(lan.sent({ kind: 'tcp', ip: HOST })[0].atMs).toBe(400);
+  });
+
+  test('a device has the next turn even where every address answers ARP', async () => {
+    const lan = fakeLan({ [HOST]: {} });
+    lan.network.tellsOfArp = true;
+    lan.network.middlebox = SILENT;
+
+    await lan.discover();
+
+    expect(lan.sent({ ip: HOST, port: 22 })[0].atMs).toBe(400);
   });
 
   test("a /22 never fills Android's neighbour table", async () => {

@@ -1,4 +1,4 @@
-import type { MdnsService, PortState } from 'lanterm-engine/client/Engine';
+import type { MdnsService } from 'lanterm-engine/client/Engine';
 import type { Link } from '../../net/link';
 import { givesBanner } from '../../net/ports/portRoles';
 import { ECHO_ANSWER, portAnswer } from '../answer';
@@ -7,6 +7,7 @@ import { failureCause, type Outcome } from '../outcome';
 import { browseServices, sendEcho } from '../probes';
 import { Run, type ScanDependencies } from '../Run';
 import { ECHO_TIMEOUTS_MS, MDNS_LISTEN_MS, QUICK_ECHO_MS, startPaced } from '../sweep';
+import { DevicePorts } from './DevicePorts';
 import type { Finding } from './Finding';
 import { Findings } from './Findings';
 import { GhostFilter } from './GhostFilter';
@@ -52,7 +53,8 @@ export async function discover(
 class Discovery {
   private readonly findings: Findings;
   private readonly ghosts: GhostFilter;
-  private readonly ports: PortSweep;
+  private readonly sweep: PortSweep;
+  private readonly devicePorts: DevicePorts;
   private probed = 0;
   private browseFailure: Outcome | undefined;
 
@@ -66,10 +68,14 @@ class Discovery {
     const network = { addressCount, gateway: options.link.gateway };
     this.findings = new Findings(options.onFinding);
     this.ghosts = new GhostFilter(run, network, ip => this.onAnswer(ip));
-    this.ports = new PortSweep(run, options.extraPorts, {
-      onQuickProbe: (ip, port, state) => this.ghosts.record(ip, port, portAnswer(port, state)),
-      onDevicePort: (ip, port, state) => this.onPort(ip, port, state),
+    this.devicePorts = new DevicePorts(run, options.extraPorts, {
+      onOpenPort: (ip, port) => this.onOpenPort(ip, port),
+      onOtherPorts: (ip, ports) => this.findings.notePorts(ip, ports),
+    });
+    this.sweep = new PortSweep(run, {
+      onProbe: (ip, port, state) => this.ghosts.record(ip, port, portAnswer(port, state)),
       onAddressProbed: () => this.countProbed(1),
+      onDeviceTries: (ip, tries) => this.devicePorts.settle(ip, tries),
     });
   }
 
@@ -90,7 +96,7 @@ class Discovery {
     await this.browse();
     this.addDetail(this.lookUpName(phone));
     this.run.waitFor(startPaced(this.run, others, ip => this.echo(ip)));
-    others.forEach(ip => this.ports.sweep(ip));
+    others.forEach(ip => this.sweep.addAddress(ip));
   }
 
   private async browse(): Promise<void> {
@@ -105,12 +111,14 @@ class Discovery {
 
   private async echo(ip: string): Promise<void> {
     for (const timeoutMs of ECHO_TIMEOUTS_MS) {
-      const echo = await sendEcho(this.run, ip, timeoutMs);
-      const answer = echo && ECHO_ANSWER;
-      const wasQuick = (echo?.rttMs ?? timeoutMs) <= QUICK_ECHO_MS;
+      const { rttMs, hasLeft } = await sendEcho(this.run, ip, timeoutMs);
+      const answer = rttMs === undefined ? undefined : ECHO_ANSWER;
+      const wasQuick = (rttMs ?? timeoutMs) <= QUICK_ECHO_MS;
       if (wasQuick) this.ghosts.record(ip, 'quickEcho', answer);
-      if (echo || !wasQuick) this.ghosts.record(ip, 'echo', answer);
-      if (echo) return;
+      if (answer || !wasQuick) this.ghosts.record(ip, 'echo', answer);
+      if (answer) return;
+      // Something answered ARP. That may be an extender or a router, so it lists no device.
+      if (hasLeft) this.sweep.prefer(ip);
     }
   }
 
@@ -127,13 +135,14 @@ class Discovery {
     }
   }
 
-  private onPort(ip: string, port: number, state: PortState): void {
-    this.findings.notePort(ip, { port, state });
-    if (state === 'open' && givesBanner(port)) this.addDetail(this.fetchBanner(ip, port));
+  private onOpenPort(ip: string, port: number): void {
+    this.findings.notePorts(ip, [{ port, state: 'open' }]);
+    if (givesBanner(port)) this.addDetail(this.fetchBanner(ip, port));
   }
 
   private examine(ip: string): void {
-    this.ports.examine(ip);
+    this.sweep.noteDevice(ip);
+    this.devicePorts.tryExtraPorts(ip);
     this.addDetail(this.lookUpName(ip));
     this.addDetail(this.askOwnName(ip));
   }
@@ -156,7 +165,7 @@ class Discovery {
   private async fetchBanner(ip: string, port: number): Promise<void> {
     const result = await readBanner(this.run, { ip, port });
     if (result.status !== 'read' || result.banner.text === '') return;
-    this.findings.notePort(ip, { port, state: 'open', banner: result.banner.text });
+    this.findings.notePorts(ip, [{ port, state: 'open', banner: result.banner.text }]);
   }
 
   private countProbed(count: number): void {

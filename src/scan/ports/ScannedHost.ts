@@ -1,5 +1,4 @@
-import type { PortState } from 'lanterm-engine/client/Engine';
-import pLimit from 'p-limit';
+import type { PortState, Probe } from 'lanterm-engine/client/Engine';
 import { mindsIdleConnections } from '../../net/ports/portRoles';
 import { probePort, sendEcho } from '../probes';
 import type { Run } from '../Run';
@@ -11,13 +10,14 @@ import { MAX_TIMEOUT_MS, RoundTrips } from './RoundTrips';
 const CHECK_INTERVAL_MS = 100;
 const MAX_CHECK_PATIENCE = 8;
 
+type PortListener = (port: number, state: PortState) => void;
+
 /** Tries the ports of one host as fast as it can answer. */
 export class ScannedHost {
   /** A packet to or from this host is known to have been lost. */
   isLossy = false;
   readonly pace = new Pace();
   private readonly roundTrips = new RoundTrips();
-  private readonly limit = pLimit(this.pace.portsAtOnce);
   private readonly bursts: Bursts;
   private checkPort: number | undefined;
   private hasEchoed = false;
@@ -26,21 +26,29 @@ export class ScannedHost {
     private readonly run: Run,
     private readonly ip: string,
   ) {
-    this.bursts = new Bursts(run);
+    this.bursts = new Bursts(run, this.pace);
     run.inBackground(this.keepChecking());
   }
 
-  tryPort(port: number, isRetry: boolean): Promise<PortState> {
-    return this.limit(async () => {
-      await this.bursts.turn();
-      const unmeasuredMs = isRetry ? MAX_TIMEOUT_MS : PROBE_TIMEOUT_MS;
-      const state = await this.probe(port, this.roundTrips.timeoutMs ?? unmeasuredMs);
-      if (state !== 'filtered' && isRetry) this.isLossy = true;
-      // A refusal costs the host least.
-      if (state === 'closed') this.checkPort = port;
-      if (state === 'open' && !mindsIdleConnections(port)) this.checkPort ??= port;
-      return state;
+  /** Tries each port once. */
+  tryPorts(ports: readonly number[], isRetry: boolean, onPort: PortListener): Promise<void> {
+    const unmeasuredMs = isRetry ? MAX_TIMEOUT_MS : PROBE_TIMEOUT_MS;
+    return this.bursts.send(ports, async port => {
+      const timeoutMs = this.roundTrips.timeoutMs ?? unmeasuredMs;
+      const probe = await probePort(this.run, this.ip, port, timeoutMs);
+      const answered = probe.state !== 'filtered';
+      if (answered) this.noteAnswer(port, probe);
+      if (answered && isRetry) this.isLossy = true;
+      onPort(port, probe.state);
+      return answered;
     });
+  }
+
+  private noteAnswer(port: number, { state, rttMs }: Probe): void {
+    this.roundTrips.add(rttMs);
+    // A refusal costs the host least.
+    if (state === 'closed') this.checkPort = port;
+    if (state === 'open' && !mindsIdleConnections(port)) this.checkPort ??= port;
   }
 
   /** Only a question that the host is known to answer can tell loss from a firewall's silence. */
@@ -62,27 +70,21 @@ export class ScannedHost {
 
   private async checkByPort(port: number, timeoutMs: number): Promise<boolean> {
     await this.bursts.lastTurn();
-    const answered = (await this.probe(port, timeoutMs)) !== 'filtered';
-    if (!answered) this.isLossy = true;
+    const { state, rttMs } = await probePort(this.run, this.ip, port, timeoutMs);
+    const answered = state !== 'filtered';
+    if (answered) this.roundTrips.add(rttMs);
+    else this.isLossy = true;
     this.pace.noteCheck(answered);
-    this.limit.concurrency = this.pace.portsAtOnce;
     return answered;
   }
 
   /** Many hosts ration their echo replies, so a lost one does not slow the scan. */
   private async checkByEcho(timeoutMs: number): Promise<boolean> {
-    const echo = await sendEcho(this.run, this.ip, timeoutMs);
-    if (echo) this.roundTrips.add(echo.rttMs);
+    const { rttMs } = await sendEcho(this.run, this.ip, timeoutMs);
+    const answered = rttMs !== undefined;
+    if (answered) this.roundTrips.add(rttMs);
     else if (this.hasEchoed) this.isLossy = true;
-    this.hasEchoed ||= echo !== undefined;
-    return echo !== undefined;
-  }
-
-  private async probe(port: number, timeoutMs: number): Promise<PortState> {
-    const { state, rttMs } = await probePort(this.run, this.ip, port, timeoutMs);
-    if (state === 'filtered') return state;
-    this.roundTrips.add(rttMs);
-    this.bursts.noteAnswer();
-    return state;
+    this.hasEchoed ||= answered;
+    return answered;
   }
 }

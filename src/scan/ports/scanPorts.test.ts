@@ -1,4 +1,5 @@
 import { fakeLan } from '../../../test/scan/fakeLan';
+import { frameClock } from '../../../test/scan/frameClock';
 import { TOP_20_PORTS } from '../../net/ports/commonPorts';
 import { portRange } from '../../net/ports/portRange';
 
@@ -73,6 +74,24 @@ test.each([
   await lan.scanPorts({ ip, ports });
 
   expect(tcpProbe).toHaveBeenCalledWith(ip, 1000, timeoutMs);
+});
+
+test('timers that fire only once a frame let a whole frame of ports leave', async () => {
+  const lan = fakeLan({ [ip]: FIREWALLED });
+  lan.deps.clock = frameClock(lan.clock);
+
+  await lan.scanPorts({ ip, ports });
+
+  expect(lan.sent({ kind: 'tcp', atMs: 16 })).toHaveLength(128);
+});
+
+test("a frame's longer bursts miss no open port on a host that cuts bursts at ten", async () => {
+  const lan = fakeLan({ [ip]: { ...FIREWALLED, drops: rationed(10_000, 10) } });
+  lan.deps.clock = frameClock(lan.clock);
+
+  const scan = await lan.scanPorts({ ip, ports });
+
+  expect(scan.open).toEqual(open);
 });
 
 test('an address where nothing answers has only filtered ports', async () => {

@@ -32,7 +32,7 @@ export function scanPorts(deps: ScanDependencies, options: PortScanOptions): Pro
 
 class PortScan {
   private readonly host: ScannedHost;
-  private silentPorts: number[];
+  private readonly silentPorts: number[];
   private readonly portCount: number;
   private passes = 0;
   private portsDone = 0;
@@ -63,18 +63,17 @@ class PortScan {
   }
 
   private async pass(): Promise<void> {
-    const states = await Promise.all(this.silentPorts.map(port => this.tryPort(port)));
-    this.silentPorts = this.silentPorts.filter((_, index) => states[index] === 'filtered');
+    const ports = this.silentPorts.splice(0);
+    await this.host.tryPorts(ports, this.passes > 0, (port, state) => this.noteTry(port, state));
     this.passes += 1;
   }
 
-  private async tryPort(port: number): Promise<PortState> {
-    const state = await this.host.tryPort(port, this.passes > 0);
-    if (state !== 'filtered') this.options.onPort({ port, state });
+  private noteTry(port: number, state: PortState): void {
+    if (state === 'filtered') this.silentPorts.push(port);
+    else this.options.onPort({ port, state });
     const done = state === 'filtered' ? progressAfter(this.passes + 1) : 1;
     this.portsDone += done - progressAfter(this.passes);
     this.reportProgress(Math.floor((100 * this.portsDone) / this.portCount));
-    return state;
   }
 
   private now() {

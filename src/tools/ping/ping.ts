@@ -49,7 +49,7 @@ async function pingByIcmp(job: Job<PingReport>, place: Place): Promise<Reply[] |
 async function echo(run: Run, ip: string): Promise<Reply> {
   try {
     const answer = await run.call(engine => engine.icmpPing(ip, TIMEOUT_MS));
-    return answer?.rttMs ?? 'lost';
+    return answer.rttMs ?? 'lost';
   } catch (error) {
     if (errorKind(error) === 'hostUnreachable') return 'lost';
     throw error;

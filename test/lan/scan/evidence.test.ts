@@ -43,6 +43,14 @@ test('an address that answers only ARP, as behind a Wi-Fi extender, is not liste
   expect(listed).toEqual([extender.ip, ...extender.aliases]);
 });
 
+test('an unanswered echo tells whether the address answered ARP', async () => {
+  await lanWith([{ ip: '192.168.1.72', ...SILENT }]);
+  const { engine } = await startScanner();
+
+  expect(await engine.icmpPing('192.168.1.72', 500)).toEqual({ hasLeft: true });
+  expect(await engine.icmpPing('192.168.1.73', 50)).toEqual({ hasLeft: false });
+});
+
 describe.each([
   ['resets', { refusedPorts: [80, 443] }, ['443/closed', '80/closed']],
   ['accepts', { tcp: [443] }, ['443/open']],

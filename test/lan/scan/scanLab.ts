@@ -47,6 +47,7 @@ export async function startScanner({
   const { link } = network;
 
   return {
+    engine,
     discover: options => recordDiscovery(deps, { link, ...options }),
     checkPresence: options => recordPresence(deps, { link, ...options }),
     scanPorts: options => recordPortScan(deps, options),
