@@ -9,19 +9,24 @@ export interface FirewallSpec {
   ping?: boolean;
   /** The share of arriving IP packets that is lost at random, which is the loss that ping shows. */
   lossPercent?: number;
+  /** The same for the IP packets that the host sends. */
+  replyLossPercent?: number;
 }
 
 /** A host's rules for `nft`, or nothing where it lets everything pass. */
 export function firewallRules(spec: FirewallSpec): string | undefined {
-  const input = inputRules(spec);
-  const output = outputRules(spec);
+  const input = [...lossRules(spec.lossPercent), ...inputRules(spec)];
+  const output = [...lossRules(spec.replyLossPercent), ...outputRules(spec)];
   if (input.length + output.length === 0) return undefined;
   return `table inet firewall { ${chain('input', input)}; ${chain('output', output)}; }`;
 }
 
-function inputRules({ lossPercent = 0, ping = true, droppedPorts = [] }: FirewallSpec): string[] {
+function lossRules(percent = 0): string[] {
+  return percent > 0 ? [`numgen random mod 100 <= ${percent - 1} drop`] : [];
+}
+
+function inputRules({ ping = true, droppedPorts = [] }: FirewallSpec): string[] {
   const rules = droppedPorts.map(port => `tcp dport ${port} drop`);
-  if (lossPercent > 0) rules.push(`numgen random mod 100 <= ${lossPercent - 1} drop`);
   if (!ping) rules.push('icmp type echo-request drop', 'icmpv6 type echo-request drop');
   return rules;
 }

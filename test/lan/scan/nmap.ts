@@ -1,9 +1,10 @@
 import { run } from '../harness/run';
 
+export const NMAP_PORT_SCAN = ['nmap', '--unprivileged', '-sT', '-Pn', '-T5', '-n'] as const;
+
 /** The state that nmap gives each port, as lists of port numbers. */
 export async function nmapPorts(ip: string, ports: readonly number[]) {
-  const flags = ['--unprivileged', '-sT', '-Pn', '-T5', '-n', '-oX', '-'];
-  const report = await run('nmap', ...flags, '-p', String(ports), ip);
+  const report = await run(...NMAP_PORT_SCAN, '-oX', '-', '-p', String(ports), ip);
   const withState = state =>
     [...report.matchAll(new RegExp(`portid="(\\d+)"><state state="${state}"`, 'g'))].map(match =>
       Number(match[1]),
