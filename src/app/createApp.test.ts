@@ -36,6 +36,15 @@ test('clearing all data removes SSH secrets and keeps the purchase code', async 
   expect(await platform.secrets.names()).toEqual(['purchase-code']);
 });
 
+test('clearing all data removes an exported file', async () => {
+  const { app, platform } = await loadApp();
+  await platform.sharing.shareFile({ name: 'devices.csv' });
+
+  await app.clearAllData();
+
+  expect(platform.sharing.files).toEqual([]);
+});
+
 test('Pro outlasts clearing all data', async () => {
   const { app, platform } = await wellUsedApp();
 

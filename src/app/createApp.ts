@@ -31,6 +31,8 @@ export interface App {
   dispose(): void;
 }
 
+const EXPORT_LEFT = 'An exported file could not be removed.';
+
 interface Part {
   load?(): Promise<unknown>;
   clear?(): unknown;
@@ -73,6 +75,9 @@ export function createApp(platform: Platform): App {
     async clearAllData() {
       records.problems.dismiss();
       for (const part of lastFirst) await part.clear?.();
+      await platform.sharing
+        .removeSharedFiles?.()
+        .catch(() => records.problems.report(EXPORT_LEFT));
       return records.problems.messages.length === 0;
     },
     dispose() {

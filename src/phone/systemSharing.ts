@@ -10,6 +10,7 @@ export const systemSharing: Sharing = {
     const url = `file://${path.split('/').map(encodeURIComponent).join('/')}`;
     await Share.open({ url, type: mimeType, failOnCancel: false });
   },
+  removeSharedFiles,
 };
 
 /** A file outlasts its share sheet, because on Android the receiving app reads it only later. */

@@ -23,4 +23,5 @@ export class FakeLinks {
 export class FakeSharing {
   files = [];
   shareFile = async file => void this.files.push(file);
+  removeSharedFiles = async () => void (this.files = []);
 }
