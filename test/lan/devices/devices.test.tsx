@@ -80,3 +80,18 @@ test('a name follows its device to a new address, not to the host that takes the
     expect.stringMatching(/^tablet\.local, 192\.168\.1\.20, .*Online/),
   ]);
 });
+
+test('monitoring brings back a host that returns, but not one whose address was taken', async () => {
+  const server = { ip: '192.168.1.21', tcp: [80], mdns: { hostname: 'server' } };
+  const hosts = [await lan.addHost(PI), await lan.addHost(server)];
+  await launchAndScan();
+  for (const host of hosts) await host.powerOff();
+  await scan();
+  await hosts[1].powerOn();
+  await lan.addHost({ ip: PI.ip, tcp: [62078], mdns: { hostname: 'tablet' } });
+
+  await tap(/^Monitoring/);
+
+  await onScreen().findByLabelText(/^server.*Online/, {}, { timeout: 120_000, interval: 500 });
+  expect(rowsBesidePhone()).toContainEqual(expect.stringMatching(/^pi-lab.*Offline/));
+});
