@@ -101,6 +101,14 @@ describe('a port scan', () => {
     expect(openPortsOf(home.deviceAt(IP))).toEqual([22, 3000]);
   });
 
+  test('keeps 512 characters of a banner', async () => {
+    const home = await proHome();
+
+    await home.devices.savePortScan(IP, [{ ...GRAFANA, banner: 'x'.repeat(10_000) }]);
+
+    expect(home.deviceAt(IP).ports[1].banner).toHaveLength(512);
+  });
+
   test('that read no banner keeps the known one', async () => {
     const home = await proHome();
 

@@ -69,6 +69,15 @@ test('one damaged device leaves the others in the list', async () => {
   expect(restarted.listed).toHaveLength(3);
 });
 
+test('a damaged network keeps its devices, as its id follows from its subnet and gateway', async () => {
+  const home = await scannedHome(HOUSEHOLD);
+  await home.storage.open('networks').setMany({ [home.devices.list.network.id]: '{"ver' });
+
+  const restarted = await restart(home);
+
+  expect(restarted.listed).toHaveLength(4);
+});
+
 test('a device that says as much as it can stays far below 2 MB', async () => {
   const txt = Object.fromEntries(times(200, index => [index + '鍵'.repeat(99), '値'.repeat(255)]));
   const services = times(100, index => ({ type: '_http._tcp', name: `Page ${index}`, txt }));

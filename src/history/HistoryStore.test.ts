@@ -28,6 +28,14 @@ test('a free user is given the latest five scans', async () => {
   expect(idsOf(await home.scans())).toEqual(['12', '11', '10', '9', '8']);
 });
 
+test.each(['free', 'pro'])("a %s user's scan is recorded with that port range", async portRange => {
+  const home = await loadHome({}, { pro: portRange === 'pro' });
+
+  await recordScan(home);
+
+  expect(await home.scans()).toMatchObject([{ portRange }]);
+});
+
 test('a free user cannot open a hidden scan', async () => {
   const home = await homeWithScans(6);
 

@@ -1,6 +1,6 @@
 import { HOUSEHOLD, PI } from '../../test/devices/hosts';
 import { scannedHome } from '../../test/devices/loadHome';
-import { HOME_WIFI } from '../../test/fakes/FakeNetworkStatus';
+import { FakeNetworkStatus, HOME_WIFI } from '../../test/fakes/FakeNetworkStatus';
 
 const IP = '192.168.1.20';
 
@@ -89,4 +89,24 @@ test('a scan is not compared with one of another network', async () => {
   await home.connectTo({ ...HOME_WIFI, gateway: '192.168.1.254' });
 
   expect(await changesInNextScan(home)).toBeUndefined();
+});
+
+test('a scan is not compared with one that has lost devices to damage', async () => {
+  const home = await scannedHome(HOUSEHOLD);
+
+  await home.storage.open('snapshots').setMany({ '1/0': 'not a record' });
+
+  expect(await changesInNextScan(home)).toBeUndefined();
+});
+
+test('a device outside the scanned part of a large network is not reported as gone', async () => {
+  const wifiAt = address => ({ ...HOME_WIFI, ipv4: { address, prefixLength: 16 } });
+  const networkStatus = new FakeNetworkStatus([wifiAt('192.168.1.23')]);
+  const home = await scannedHome({ [IP]: {} }, { networkStatus });
+
+  await home.connectTo(wifiAt('192.168.200.23'));
+
+  expect(await changesInNextScan(home)).toMatchObject([
+    { kind: 'moved', device: { isPhone: true } },
+  ]);
 });

@@ -109,6 +109,11 @@ describe('what answers at a known address', () => {
     ['only its DNS name, as in standby', { ...STREAMER, dnsName: 'tv.lan' }, { dnsName: 'tv.lan' }],
     ['nothing to tell it from the last', { open: [22] }, { open: [80] }],
     ["its phone's name with a number added", TABLET, { ...TABLET, mdnsName: 'tablet-2.local' }],
+    [
+      "a computer's new name, but its old one in DNS",
+      { mdnsName: 'laptop.local', dnsName: 'laptop.lan' },
+      { mdnsName: 'study.local', dnsName: 'laptop.lan' },
+    ],
     ['a new private name', privatePhone('0a1b2c3d'), privatePhone('9f8e7d6c')],
     [
       "Android's new private name",

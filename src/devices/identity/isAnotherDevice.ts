@@ -32,6 +32,7 @@ export function showsNoKnownPort(known: Device, tried: readonly PortFinding[]): 
 /** Phones and laptops look alike, and take each other's address more often than a new name. */
 function isAnotherVisitor(known: Device, sighting: Sighting): boolean {
   if (known.likelyType !== 'phone' && known.likelyType !== 'computer') return false;
+  if (keptItsDnsName(known, sighting)) return false;
   const before = lastingName(known.mdnsName);
   const now = lastingName(sighting.mdnsName);
   return before && now ? namesDiffer(before, now) : namesDiffer(known.dnsName, sighting.dnsName);
@@ -61,7 +62,7 @@ function gainedPorts(known: Device, sighting: Sighting): boolean {
   return someAreOpen(sighting.ports) && !keptItsDnsName(known, sighting);
 }
 
-/** A television in standby closes every port, but the router still knows it by name. */
+/** The router still knows by name a renamed laptop, or a television that is in standby. */
 function keptItsDnsName(known: Device, sighting: Sighting): boolean {
   return known.dnsName !== undefined && known.dnsName === sighting.dnsName;
 }

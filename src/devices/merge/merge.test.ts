@@ -29,6 +29,12 @@ test('a name from DNS is looked up afresh', async () => {
   expect(home.listed).toMatchObject([{ hostname: 'new.lan' }]);
 });
 
+test.each(['mdnsName', 'dnsName'])('an unruly %s becomes one plain line', async source => {
+  const home = await scannedHome({ [IP]: { [source]: 'lab\r\n\u202epi' } });
+
+  expect(home.deviceAt(IP).hostname).toBe('lab pi');
+});
+
 test('a missed mDNS answer erases no name, model or service', async () => {
   const home = await scannedHome({ [IP]: STREAMER });
 

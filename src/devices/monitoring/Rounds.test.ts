@@ -80,3 +80,44 @@ test('a round in which none of several nameless devices answers does not count',
 
   expect(home.deviceAt(IP).online).toBe(true);
 });
+
+test('a device whose address the phone has taken goes offline', async () => {
+  const home = await monitoredHome();
+
+  await home.connectTo({ ...HOME_WIFI, ipv4: { ...HOME_WIFI.ipv4, address: IP } });
+  await waitRounds(home, 2);
+
+  expect(home.deviceAt(IP).online).toBe(false);
+});
+
+test('no round counts once the link has been lost without notice', async () => {
+  const home = await monitoredHome({ [IP]: PI });
+
+  home.hosts.clear();
+  home.platform.networkStatus.interfaceInfo = async () => [];
+  await waitRounds(home, 3);
+
+  expect(home.deviceAt(IP).online).toBe(true);
+});
+
+test('misses before and after a scan that found the device are not two in a row', async () => {
+  const home = await monitoredHome();
+  home.hosts.delete(IP);
+  await waitRounds(home, 1);
+  home.hosts.set(IP, PI);
+
+  await home.scanWhile(() => home.hosts.delete(IP));
+  await waitRounds(home, 0.5);
+
+  expect(home.deviceAt(IP).online).toBe(true);
+});
+
+test('no round runs while a scan waits for its network to be named', async () => {
+  const home = await monitoredHome();
+  await home.scanWith({ [HOME_WIFI.gateway]: ROUTER });
+
+  await waitRounds(home, 3);
+  await home.connectTo();
+
+  expect(home.deviceAt(IP).online).toBe(true);
+});

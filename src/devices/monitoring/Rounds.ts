@@ -39,9 +39,8 @@ export class Rounds {
   /** Gives the reason, in words for the user, if the round could not be counted. */
   async run(watch: Watch): Promise<string | undefined> {
     // An answer comes from an address, so it can speak only for the last device that had it.
-    const devices = [...holdersByIp(this.deps.inventory.on(watch.network.id)).values()].filter(
-      ({ ip, isPhone }) => !isPhone && ip !== watch.link.ipv4.address,
-    );
+    const holders = holdersByIp(this.deps.inventory.on(watch.network.id));
+    const devices = [...holders.values()].filter(({ isPhone }) => !isPhone);
     const online = devices.filter(device => device.online);
     const offline = devices.filter(device => !device.online);
     // Silence is slow, so a long list of absent devices waits until the others have been judged.
@@ -112,7 +111,10 @@ export class Rounds {
         const { id, ip, services, onlyByMdns } = device;
         return { id, ip, onlyByMdns, serviceTypes: services, openPorts: openPortsOf(device) };
       }),
-      onResult: ({ id }, answered) => (answered ? answeredIds : silentIds).push(id),
+      onResult: ({ id, ip }, answered) => {
+        const phoneHasItsAddress = ip === link.ipv4.address;
+        (answered && !phoneHasItsAddress ? answeredIds : silentIds).push(id);
+      },
     });
     // The system can be late to tell of a lost link. Learning of it here stops the round.
     if (silentIds.length > 0) await this.deps.network.refresh();

@@ -162,6 +162,19 @@ describe('the SSID', () => {
     expect(home.devices.scanner.state.question.doubt).toBe('otherSsid');
   });
 
+  test('raises no question if the phone has left before the scan ends', async () => {
+    const networkStatus = new FakeNetworkStatus([wifiNamed('Attic')]);
+    const home = await scannedHome(OFFICE, { networkStatus });
+    await home.connectTo(wifiNamed('Guests'));
+
+    await home.scanWhile(() => home.connectTo(wifiNamed('Attic')));
+
+    expect(home.devices.scanner.state).toMatchObject({
+      kind: 'ended',
+      end: { problem: expect.stringMatching('left the network during the scan') },
+    });
+  });
+
   test('is asked about only once', async () => {
     const home = await scanUnderSecondName();
     await answerSame(home);
