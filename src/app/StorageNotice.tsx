@@ -11,7 +11,7 @@ export const StorageNotice = observer(function StorageNotice(props: { problems: 
     <ScrollView style={styles.frame} contentContainerStyle={[COLUMN, styles.content]}>
       <Notice
         kind="error"
-        title="Storage problem"
+        title="Storage problem."
         detail={problems.messages.join('\n')}
         onDismiss={() => problems.dismiss()}
       />

@@ -36,7 +36,7 @@ export function Button(props: Props): ReactElement {
   return (
     <Tappable
       label={label}
-      onPress={() => onPress()}
+      onPress={onPress}
       aria-busy={busy}
       disabled={disabled || busy}
       style={[styles.button, paint, style]}

@@ -13,9 +13,9 @@ interface Props {
   disabled?: boolean;
 }
 
-export function IconButton({ icon, tone = 'accent', onPress, ...rest }: Props): ReactElement {
+export function IconButton({ icon, tone = 'accent', ...rest }: Props): ReactElement {
   return (
-    <Tappable style={styles.button} onPress={() => onPress()} {...rest}>
+    <Tappable style={styles.button} {...rest}>
       <Icon icon={icon} tone={tone} />
     </Tappable>
   );

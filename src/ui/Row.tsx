@@ -40,7 +40,7 @@ export function Row(props: Props): ReactElement {
   return (
     <Tappable
       label={detail === undefined ? title : `${title}, ${detail}`}
-      onPress={() => onPress()}
+      onPress={onPress}
       style={styles.row}
       {...rest}
     >

@@ -1,5 +1,6 @@
 import { Children, Fragment, isValidElement, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { SectionTitle } from './SectionTitle';
 import { Text } from './Text';
 import { RADIUS, SPACE, useColors } from './theme';
 
@@ -15,11 +16,7 @@ export function Section({ title, footer, children }: Props): ReactElement {
   const rows = Children.toArray(children).filter(isValidElement);
   return (
     <View style={styles.section}>
-      {title !== undefined && (
-        <Text variant="label" tone="muted" role="heading" style={styles.note}>
-          {title}
-        </Text>
-      )}
+      {title !== undefined && <SectionTitle>{title}</SectionTitle>}
       <View style={[styles.card, { backgroundColor: colors.surface }]}>
         {rows.map((row, index) => (
           <Fragment key={row.key}>
@@ -29,7 +26,7 @@ export function Section({ title, footer, children }: Props): ReactElement {
         ))}
       </View>
       {footer !== undefined && (
-        <Text variant="caption" tone="muted" style={styles.note}>
+        <Text variant="caption" tone="muted" style={styles.footer}>
           {footer}
         </Text>
       )}
@@ -39,7 +36,7 @@ export function Section({ title, footer, children }: Props): ReactElement {
 
 const styles = StyleSheet.create({
   section: { gap: SPACE.s },
-  note: { paddingHorizontal: SPACE.l },
+  footer: { paddingHorizontal: SPACE.l },
   card: { borderRadius: RADIUS.card, overflow: 'hidden' },
   divider: { height: StyleSheet.hairlineWidth, marginHorizontal: SPACE.l },
 });

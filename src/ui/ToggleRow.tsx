@@ -1,8 +1,6 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, Switch, View } from 'react-native';
-import { LIGHT } from './colors';
 import { Row } from './Row';
-import { useColors } from './theme';
+import { SwitchMark } from './SwitchMark';
 
 interface Props {
   title: string;
@@ -14,27 +12,13 @@ interface Props {
 
 /** The whole row is the switch, for fingers and for screen readers. */
 export function ToggleRow({ value, onChange, ...row }: Props): ReactElement {
-  const colors = useColors();
   return (
     <Row
       {...row}
       role="switch"
       aria-checked={value}
       onPress={() => onChange(!value)}
-      trailing={
-        <View aria-hidden style={styles.picture}>
-          <Switch
-            value={value}
-            thumbColor={LIGHT.surface}
-            trackColor={{ false: colors.outline, true: colors.flame }}
-            ios_backgroundColor={colors.outline}
-          />
-        </View>
-      }
+      trailing={<SwitchMark on={value} />}
     />
   );
 }
-
-const styles = StyleSheet.create({
-  picture: { pointerEvents: 'none' },
-});

@@ -27,8 +27,9 @@
 }
 
 .keys.pinned {
+  background: var(--ground);
   border-left: 1px solid var(--line);
-  grid-auto-columns: 46px;
+  grid-auto-columns: 48px;
 }
 
 /* The gap between keys is their border, so that a tap on it still counts. */

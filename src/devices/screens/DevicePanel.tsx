@@ -9,6 +9,7 @@ import { Lamp } from '../../ui/Lamp';
 import { useScreen } from '../../ui/ScreenContext';
 import { Text } from '../../ui/Text';
 import { SPACE } from '../../ui/theme';
+import { useRoom } from '../../ui/useRoom';
 import { hasOpenPort, titleOf, type Device } from '../Device';
 import { Presence } from './Presence';
 import { TYPE_ICONS } from './typeIcons';
@@ -22,6 +23,7 @@ interface Props {
 /** A free user is shown the paywall before a form, not after filling it in. */
 export function DevicePanel({ device, isPro, canEdit }: Props): ReactElement {
   const { navigation } = useScreen();
+  const { isNarrow } = useRoom();
   const title = titleOf(device);
 
   function rename(): void {
@@ -37,7 +39,7 @@ export function DevicePanel({ device, isPro, canEdit }: Props): ReactElement {
   return (
     <GlowPanel>
       <View style={styles.portrait}>
-        <Lamp icon={TYPE_ICONS[device.likelyType]} lit={device.online} size={64} />
+        {!isNarrow && <Lamp icon={TYPE_ICONS[device.likelyType]} lit={device.online} size={56} />}
         <View style={styles.texts}>
           <Text variant="heading" role="heading" selectable>
             {title}

@@ -1,13 +1,14 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { counted } from '../../text/numberText';
 import { Badge } from '../../ui/Badge';
 import { Lamp } from '../../ui/Lamp';
 import { Tappable } from '../../ui/Tappable';
 import { Text } from '../../ui/Text';
 import { SPACE, useColors } from '../../ui/theme';
+import { useRoom } from '../../ui/useRoom';
 import type { DeviceSummary } from '../DeviceSummary';
 import { LIKELY_TYPE_NAMES } from '../type/likelyType';
-import { countText } from './countText';
 import { Presence, presenceText } from './Presence';
 import { TYPE_ICONS } from './typeIcons';
 
@@ -21,9 +22,10 @@ interface Props {
 
 export function DeviceRow({ device, online, isNew, onPress }: Props): ReactElement {
   const colors = useColors();
+  const { isNarrow } = useRoom();
   const { ip, name, model, likelyType, openPorts } = device;
   const kind = [LIKELY_TYPE_NAMES[likelyType], model !== name && model].filter(Boolean).join(' · ');
-  const ports = countText(openPorts.length, 'port');
+  const ports = counted(openPorts.length, 'port');
   const presence = online !== undefined && presenceText(online);
   const label = [name, ip, kind, `${ports} open`, presence, isNew && 'New']
     .filter(Boolean)
@@ -31,7 +33,7 @@ export function DeviceRow({ device, online, isNew, onPress }: Props): ReactEleme
 
   const content = (
     <>
-      <Lamp icon={TYPE_ICONS[likelyType]} lit={online ?? true} />
+      {!isNarrow && <Lamp icon={TYPE_ICONS[likelyType]} lit={online ?? true} />}
       <View style={[styles.texts, { borderColor: colors.line }]}>
         <View style={styles.titleLine}>
           <Text
@@ -63,7 +65,7 @@ export function DeviceRow({ device, online, isNew, onPress }: Props): ReactEleme
   );
 
   return onPress ? (
-    <Tappable label={label} onPress={() => onPress()} style={styles.row}>
+    <Tappable label={label} onPress={onPress} style={styles.row}>
       {content}
     </Tappable>
   ) : (
@@ -75,7 +77,7 @@ export function DeviceRow({ device, online, isNew, onPress }: Props): ReactEleme
 
 const styles = StyleSheet.create({
   row: { alignItems: 'center', flexDirection: 'row', gap: SPACE.m, paddingHorizontal: SPACE.l },
-  texts: { borderBottomWidth: StyleSheet.hairlineWidth, flex: 1, paddingVertical: SPACE.m },
+  texts: { borderBottomWidth: StyleSheet.hairlineWidth, flex: 1, paddingVertical: SPACE.s },
   titleLine: {
     alignItems: 'center',
     flexDirection: 'row',

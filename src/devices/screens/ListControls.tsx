@@ -1,15 +1,15 @@
-import Search from 'lucide-react-native/icons/search';
+import Logs from 'lucide-react-native/icons/logs';
 import Share from 'lucide-react-native/icons/share';
-import X from 'lucide-react-native/icons/x';
 import { observer } from 'mobx-react-lite';
 import { StyleSheet, View } from 'react-native';
 import { Chips, type Choice } from '../../ui/Chips';
-import { Field } from '../../ui/Field';
-import { IconButton } from '../../ui/IconButton';
+import { useScreen } from '../../ui/ScreenContext';
+import { SearchField } from '../../ui/SearchField';
 import { SPACE } from '../../ui/theme';
+import { useRoom } from '../../ui/useRoom';
 import type { Devices } from '../createDevices';
 import type { Filter } from '../list/filters';
-import { MonitoringControls } from './MonitoringControls';
+import { Tile } from './Tile';
 import { useCsvExport } from './useCsvExport';
 
 const FILTERS: Choice<Filter>[] = [
@@ -21,26 +21,28 @@ const FILTERS: Choice<Filter>[] = [
 ];
 
 export const ListControls = observer(function ListControls({ devices }: { devices: Devices }) {
-  const { list, monitor } = devices;
+  const { list } = devices;
+  const { navigation } = useScreen();
+  const { isNarrow } = useRoom();
   const csvExport = useCsvExport(() => list.exportCsv());
-  const clear = <IconButton label="Clear search" icon={X} onPress={() => list.setQuery('')} />;
   return (
-    <>
-      <MonitoringControls monitor={monitor} />
+    <View style={styles.controls}>
       <View style={styles.line}>
-        <View style={styles.search}>
-          <Field
+        <View style={isNarrow ? styles.wholeLine : styles.restOfLine}>
+          <SearchField
             label="Search by IP or name"
-            placeholder="Search by IP or name"
-            icon={Search}
-            keyboardType="default"
-            returnKeyType="search"
+            placeholder="IP or name"
             value={list.query}
             onChangeText={query => list.setQuery(query)}
-            trailing={list.query !== '' && clear}
           />
         </View>
-        <IconButton label="Export CSV" icon={Share} onPress={csvExport.start} />
+        <Tile
+          compact
+          label="Activity"
+          icon={Logs}
+          onPress={() => navigation.open('Activity', {})}
+        />
+        <Tile compact label="Export CSV" icon={Share} onPress={csvExport.start} />
       </View>
       {csvExport.failureNotice}
       <Chips
@@ -50,11 +52,19 @@ export const ListControls = observer(function ListControls({ devices }: { device
         value={list.filter}
         onChange={filter => list.setFilter(filter)}
       />
-    </>
+    </View>
   );
 });
 
 const styles = StyleSheet.create({
-  line: { alignItems: 'center', flexDirection: 'row', gap: SPACE.xs },
-  search: { flex: 1 },
+  controls: { gap: SPACE.s },
+  line: {
+    alignItems: 'center',
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    gap: SPACE.m,
+    justifyContent: 'space-around',
+  },
+  restOfLine: { flex: 1 },
+  wholeLine: { width: '100%' },
 });

@@ -1,12 +1,10 @@
-import Eye from 'lucide-react-native/icons/eye';
 import { observer } from 'mobx-react-lite';
 import { StyleSheet, View } from 'react-native';
 import type { NetworkStore } from '../../net/NetworkStore';
-import { Icon } from '../../ui/Icon';
 import { useScreen } from '../../ui/ScreenContext';
 import { Tappable } from '../../ui/Tappable';
 import { Text } from '../../ui/Text';
-import { ICON_SIZE, SPACE } from '../../ui/theme';
+import { SPACE } from '../../ui/theme';
 import { networkName, type Network } from '../networks/Network';
 
 interface Props {
@@ -32,30 +30,37 @@ export const NetworkTitle = observer(function NetworkTitle({ shown, network }: P
 
   return (
     <View style={styles.title}>
-      <View style={styles.texts}>
-        <Text variant="heading" role="heading" numberOfLines={2}>
+      <View style={styles.line}>
+        <Text variant="heading" role="heading" numberOfLines={2} style={styles.name}>
           {link?.ssid ?? (shown ? networkName(shown) : 'No network')}
         </Text>
-        {shown && (
-          <Text variant="monoSmall" tone="muted">
-            {shown.subnet}
-          </Text>
+        {link?.kind === 'wifi' && !link.ssid && (
+          <Tappable label="Show name" onPress={showName} style={styles.reveal}>
+            <Text variant="captionStrong" tone="accent">
+              Show name
+            </Text>
+          </Tappable>
         )}
       </View>
-      {link?.kind === 'wifi' && !link.ssid && (
-        <Tappable label="Show name" onPress={showName} style={styles.reveal}>
-          <Icon icon={Eye} tone="accent" size={ICON_SIZE.small} />
-          <Text variant="captionStrong" tone="accent">
-            Show name
-          </Text>
-        </Tappable>
+      {shown && (
+        <Text variant="monoSmall" tone="muted">
+          {shown.subnet}
+        </Text>
       )}
     </View>
   );
 });
 
 const styles = StyleSheet.create({
-  title: { columnGap: SPACE.m, flexDirection: 'row', flexWrap: 'wrap' },
-  texts: { flexGrow: 1, gap: 2, maxWidth: '100%' },
-  reveal: { alignItems: 'center', flexDirection: 'row', gap: SPACE.xs },
+  title: { gap: 2 },
+  line: {
+    alignItems: 'center',
+    columnGap: SPACE.s,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    zIndex: 1,
+  },
+  name: { maxWidth: '100%' },
+  // It is a thumb tall without making its line so, and lies over the line below.
+  reveal: { justifyContent: 'center', marginVertical: -SPACE.m, paddingVertical: SPACE.m },
 });

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import { serviceName } from '../../net/ports/serviceName';
+import { PagedSection } from '../../ui/PagedSection';
 import { Row } from '../../ui/Row';
 import { useScreen } from '../../ui/ScreenContext';
 import type { Device } from '../Device';
-import { PagedSection } from './PagedSection';
 
 export function OpenPorts({ device }: { device: Device }): ReactElement {
   const { navigation } = useScreen();

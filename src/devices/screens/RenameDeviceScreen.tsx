@@ -46,7 +46,6 @@ export function RenameDeviceScreen({ devices, deviceId }: Props): ReactElement {
         autoCapitalize="sentences"
         autoFocus
         keyboardType="default"
-        returnKeyType="done"
       />
     </Screen>
   );

@@ -15,7 +15,7 @@ interface Props {
 
 /** What stands in the way of a scan, and what the list should be read with. */
 export const ScanNotices = observer(function ScanNotices({ devices, network }: Props) {
-  const { list, scanner } = devices;
+  const { list, monitor, scanner } = devices;
   const { state } = scanner;
   const { link } = network;
   const range = useMemo(() => link && scanRange(link), [link]);
@@ -43,6 +43,7 @@ export const ScanNotices = observer(function ScanNotices({ devices, network }: P
       {state.kind === 'ended' && state.end.status === 'failed' && (
         <Notice kind="error" title="The scan did not finish." detail={state.end.problem} />
       )}
+      {monitor.problem && <Notice title="Monitoring is waiting." detail={monitor.problem} />}
       {range?.partial && (
         <Notice
           title="Scans cover only part of this network."

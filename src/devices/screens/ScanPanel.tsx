@@ -1,10 +1,11 @@
 import Radar from 'lucide-react-native/icons/radar';
 import Square from 'lucide-react-native/icons/square';
 import { observer } from 'mobx-react-lite';
-import { useMemo } from 'react';
+import { useMemo, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import type { NetworkStore } from '../../net/NetworkStore';
 import { scanRange } from '../../scan/discovery/scanRange';
+import { counted } from '../../text/numberText';
 import { timeAgo } from '../../time/timeText';
 import { Button } from '../../ui/Button';
 import { GlowPanel } from '../../ui/GlowPanel';
@@ -12,10 +13,11 @@ import { ProgressBar } from '../../ui/ProgressBar';
 import { useScreen } from '../../ui/ScreenContext';
 import { Text } from '../../ui/Text';
 import { SPACE } from '../../ui/theme';
+import { useRoom } from '../../ui/useRoom';
 import type { Devices } from '../createDevices';
 import type { Scan } from '../scanning/Scan';
 import { AddressMap } from './AddressMap';
-import { countText } from './countText';
+import { MonitoringSwitch } from './MonitoringSwitch';
 import { NetworkTitle } from './NetworkTitle';
 
 /** On a shorter screen, the rows need the room. */
@@ -35,36 +37,56 @@ export const ScanPanel = observer(function ScanPanel({ devices, network }: Props
   const range = linkRange ?? list.network?.subnet;
   const online = list.all.filter(device => device.online);
   // Away from the network, nobody knows what is online.
-  const tally = link ? `${online.length} online` : countText(list.all.length, 'device');
+  const tally = link ? `${online.length} online` : counted(list.all.length, 'device');
   const lastScanAt = scanner.draft?.scan.startedAt ?? list.network?.lastScanAt;
-  const isBlocked = network.permission === 'denied' || scanner.state.kind === 'asking';
 
   return (
     <GlowPanel>
-      <NetworkTitle shown={list.network} network={network} />
+      <Pair
+        texts={<NetworkTitle shown={list.network} network={network} />}
+        control={<ScanButton devices={devices} network={network} />}
+      />
       {range && hasRoomForMap && (
         <AddressMap range={range} litAddresses={online.map(({ ip }) => ip)} />
       )}
-      <View style={styles.foot}>
-        <View style={styles.texts}>
-          <Text variant="title">{list.isEmpty ? 'Who is here?' : tally}</Text>
-          {running ? <ProbedCount scan={running} /> : <LastScan at={lastScanAt} />}
-        </View>
-        {running ? (
-          <Button label="Stop" icon={Square} onPress={() => scanner.stop()} style={styles.button} />
-        ) : (
-          <Button
-            kind={isBlocked ? 'secondary' : 'primary'}
-            label="Scan"
-            icon={Radar}
-            disabled={scanner.state.kind === 'asking'}
-            onPress={() => scanner.start()}
-            style={styles.button}
-          />
-        )}
-      </View>
+      <Pair
+        texts={
+          <>
+            <Text variant="title">{list.isEmpty ? 'Who is here?' : tally}</Text>
+            {running ? <ProbedCount scan={running} /> : <LastScan at={lastScanAt} />}
+          </>
+        }
+        control={!list.isEmpty && <MonitoringSwitch monitor={devices.monitor} />}
+      />
       {running && <Progress scan={running} />}
     </GlowPanel>
+  );
+});
+
+function Pair({ texts, control }: { texts: ReactNode; control: ReactNode }): ReactElement {
+  const { isNarrow } = useRoom();
+  return (
+    <View style={[styles.pair, !isNarrow && styles.sideBySide]}>
+      <View style={!isNarrow && styles.texts}>{texts}</View>
+      {control}
+    </View>
+  );
+}
+
+const ScanButton = observer(function ScanButton({ devices: { scanner }, network }: Props) {
+  if (scanner.state.kind === 'running') {
+    return <Button label="Stop" icon={Square} onPress={() => scanner.stop()} />;
+  }
+  const isAsking = scanner.state.kind === 'asking';
+  return (
+    <Button
+      kind={isAsking || network.permission === 'denied' ? 'secondary' : 'primary'}
+      label="Scan"
+      icon={Radar}
+      disabled={isAsking}
+      // The button must not wait for the scan, during which it is Stop.
+      onPress={() => void scanner.start()}
+    />
   );
 });
 
@@ -96,10 +118,9 @@ const Progress = observer(function Progress({ scan }: { scan: Scan }) {
 });
 
 const styles = StyleSheet.create({
-  foot: { alignItems: 'center', flexDirection: 'row', flexWrap: 'wrap', gap: SPACE.s },
-  // Beside the texts the button keeps its size. On a line of its own it fills the line.
-  texts: { flexGrow: 100, maxWidth: '100%' },
-  button: { flexGrow: 1 },
+  pair: { gap: SPACE.s },
+  sideBySide: { alignItems: 'center', flexDirection: 'row' },
+  texts: { flex: 1 },
   // It lies along the panel's lower edge, so the list does not jump when a scan starts or ends.
   progress: { bottom: 0, left: 0, position: 'absolute', right: 0 },
 });

@@ -9,17 +9,19 @@ import { RADIUS, SPACE, useColors } from '../../ui/theme';
 interface Props {
   label: string;
   icon: LucideIcon;
+  /** Without a card of its own, to stand beside a field. */
+  compact?: boolean;
   onPress(): void;
 }
 
 /** A button with its icon above its label. */
-export function Tile({ label, icon, onPress }: Props): ReactElement {
+export function Tile({ label, icon, compact, onPress }: Props): ReactElement {
   const colors = useColors();
   return (
     <Tappable
       label={label}
-      onPress={() => onPress()}
-      style={[styles.tile, { backgroundColor: colors.surface }]}
+      onPress={onPress}
+      style={[styles.tile, !compact && [styles.card, { backgroundColor: colors.surface }]]}
     >
       <Icon icon={icon} tone="accent" />
       <Text variant="captionStrong">{label}</Text>
@@ -28,12 +30,9 @@ export function Tile({ label, icon, onPress }: Props): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  tile: {
-    alignItems: 'center',
+  tile: { alignItems: 'center', gap: 2, justifyContent: 'center' },
+  card: {
     borderRadius: RADIUS.card,
-    flexGrow: 1,
-    gap: 2,
-    justifyContent: 'center',
     minWidth: 88,
     paddingHorizontal: SPACE.s,
     paddingVertical: SPACE.m,

@@ -28,7 +28,7 @@ export function deviceScreens({ devices, network, pro }: Stores): ScreenTable<Na
       ),
     },
     RenameDevice: {
-      title: 'Rename Device',
+      title: 'Rename device',
       modal: true,
       render: ({ deviceId }) => <RenameDeviceScreen devices={devices} deviceId={deviceId} />,
     },

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
-import { PagedSection } from '../../devices/screens/PagedSection';
 import { dateTimeText } from '../../time/timeText';
 import { Icon } from '../../ui/Icon';
+import { PagedSection } from '../../ui/PagedSection';
 import { Row } from '../../ui/Row';
 import type { Change } from '../changes';
 import { CHANGE_LOOKS } from './changeLook';

@@ -1,6 +1,6 @@
 import Lock from 'lucide-react-native/icons/lock';
 import type { ReactElement } from 'react';
-import { countText } from '../../devices/screens/countText';
+import { counted } from '../../text/numberText';
 import { Button } from '../../ui/Button';
 import { Notice } from '../../ui/Notice';
 import { useScreen } from '../../ui/ScreenContext';
@@ -8,7 +8,7 @@ import { FREE_SCAN_COUNT } from '../HistoryStore';
 
 export function FreeLimitNotice({ hiddenCount }: { hiddenCount: number }): ReactElement {
   const { navigation } = useScreen();
-  const older = hiddenCount > 0 ? countText(hiddenCount, 'older scan') : 'older scans too';
+  const older = hiddenCount > 0 ? counted(hiddenCount, 'older scan') : 'older scans too';
   return (
     <Notice
       icon={Lock}
@@ -16,8 +16,7 @@ export function FreeLimitNotice({ hiddenCount }: { hiddenCount: number }): React
       detail={`This phone keeps ${older}. Pro shows your full history.`}
     >
       <Button
-        kind="primary"
-        label="See Pro"
+        label="See Pro plans"
         onPress={() => navigation.open('Paywall', { feature: 'history' })}
       />
     </Notice>

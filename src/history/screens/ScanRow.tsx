@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { countText } from '../../devices/screens/countText';
+import { counted } from '../../text/numberText';
 import { dateTimeText } from '../../time/timeText';
 import { Badge } from '../../ui/Badge';
 import { Card } from '../../ui/Card';
@@ -18,7 +18,7 @@ export function ScanRow({ scan }: { scan: ScanRecord }): ReactElement {
   const { navigation } = useScreen();
   const { word, ...mark } = STATUS_LOOKS[scan.status];
   const date = dateTimeText(scan.startedAt);
-  const count = countText(scan.deviceIds.length, 'device');
+  const count = counted(scan.deviceIds.length, 'device');
   const badges = badgesOf(scan.changeCounts);
   return (
     <Tappable
@@ -56,7 +56,7 @@ function badgesOf(counts: ChangeCounts = {}): { label: string; tone: Tone }[] {
   return CHANGE_KINDS.flatMap(kind => {
     const count = counts[kind];
     if (!count) return [];
-    const amount = kind === 'opened' || kind === 'closed' ? countText(count, 'port') : count;
+    const amount = kind === 'opened' || kind === 'closed' ? counted(count, 'port') : count;
     return { label: `${amount} ${kind}`, tone: CHANGE_LOOKS[kind].tone };
   });
 }

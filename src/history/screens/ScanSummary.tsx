@@ -1,8 +1,8 @@
 import Share from 'lucide-react-native/icons/share';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { countText } from '../../devices/screens/countText';
 import { useCsvExport } from '../../devices/screens/useCsvExport';
+import { counted } from '../../text/numberText';
 import { dateTimeText } from '../../time/timeText';
 import { Button } from '../../ui/Button';
 import { GlowPanel } from '../../ui/GlowPanel';
@@ -25,7 +25,7 @@ export function ScanSummary({ snapshot, history }: Props): ReactElement {
       <GlowPanel>
         <View style={styles.texts}>
           <Text variant="title" role="heading">
-            {countText(devices.length, 'device')}
+            {counted(devices.length, 'device')}
           </Text>
           <Text>
             {dateTimeText(startedAt)} · {STATUS_LOOKS[status].word}

@@ -37,7 +37,7 @@ export function HostRow({ host, sshKey, live, onConnect, onEdit, onDelete }: Pro
           accessibilityHint="Connects"
           accessibilityActions={[{ name: 'delete', label: 'Delete' }]}
           onAccessibilityAction={() => onDelete()}
-          onPress={() => onConnect()}
+          onPress={onConnect}
           style={styles.main}
         >
           {!isNarrow && <Lamp icon={Server} lit={live} />}

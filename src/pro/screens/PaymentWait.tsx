@@ -1,12 +1,12 @@
 import { observer } from 'mobx-react-lite';
 import { Button } from '../../ui/Button';
+import { LampPanel } from '../../ui/LampPanel';
 import { Screen } from '../../ui/Screen';
 import type { Pro } from '../createPro';
 import { ProblemNotice } from './ProblemNotice';
 import { PurchaseCodeCard } from './PurchaseCodeCard';
 import { PurchaseProblemNotice } from './PurchaseProblemNotice';
 import { PAYMENT_STATUS } from './status';
-import { StatusPanel } from './StatusPanel';
 
 /** The wait for the user to pay in the browser, or for their bank to confirm it. */
 export const PaymentWait = observer(function PaymentWait({ pro }: { pro: Pro }) {
@@ -39,7 +39,7 @@ export const PaymentWait = observer(function PaymentWait({ pro }: { pro: Pro }) 
 
   return (
     <Screen footer={footer}>
-      <StatusPanel {...PAYMENT_STATUS[atCheckout ? 'atCheckout' : 'processing']} />
+      <LampPanel {...PAYMENT_STATUS[atCheckout ? 'atCheckout' : 'processing']} />
       {!atCheckout && <PurchaseCodeCard pro={pro} />}
     </Screen>
   );

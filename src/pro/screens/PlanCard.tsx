@@ -1,13 +1,12 @@
-import Circle from 'lucide-react-native/icons/circle';
-import CircleCheck from 'lucide-react-native/icons/circle-check';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { Product } from '../../platform/PurchaseProvider';
 import { Badge } from '../../ui/Badge';
-import { Icon } from '../../ui/Icon';
+import { RadioMark } from '../../ui/RadioMark';
 import { Tappable } from '../../ui/Tappable';
 import { Text } from '../../ui/Text';
 import { RADIUS, SPACE, useColors } from '../../ui/theme';
+import { useRoom } from '../../ui/useRoom';
 import { PERIODS, PLAN_NAMES, planDetail } from '../planText';
 
 interface Props {
@@ -19,6 +18,7 @@ interface Props {
 
 export function PlanCard({ product, badge, chosen, onChoose }: Props): ReactElement {
   const colors = useColors();
+  const { isNarrow } = useRoom();
   const name = PLAN_NAMES[product.id];
   const period = PERIODS[product.id];
   const borderColor = chosen ? colors.accent : colors.line;
@@ -31,7 +31,7 @@ export function PlanCard({ product, badge, chosen, onChoose }: Props): ReactElem
       onPress={onChoose}
       style={[styles.card, { backgroundColor: colors.surface, borderColor }]}
     >
-      <Icon icon={chosen ? CircleCheck : Circle} tone={chosen ? 'accent' : 'muted'} size={24} />
+      <RadioMark chosen={chosen} />
       <View style={styles.plan}>
         <View style={styles.name}>
           <Text variant="label">{name}</Text>
@@ -41,7 +41,7 @@ export function PlanCard({ product, badge, chosen, onChoose }: Props): ReactElem
           {planDetail(product)}
         </Text>
       </View>
-      <View style={styles.price}>
+      <View style={isNarrow ? styles.priceBelow : styles.price}>
         <Text variant="label">{product.price}</Text>
         <Text variant="caption" tone="muted">
           {period}
@@ -57,6 +57,7 @@ const styles = StyleSheet.create({
     borderRadius: RADIUS.card,
     borderWidth: 2,
     flexDirection: 'row',
+    flexWrap: 'wrap',
     gap: SPACE.m,
     padding: SPACE.m,
     paddingRight: SPACE.l,
@@ -64,4 +65,5 @@ const styles = StyleSheet.create({
   plan: { flex: 1, gap: 2 },
   name: { alignItems: 'center', columnGap: SPACE.s, flexDirection: 'row', flexWrap: 'wrap' },
   price: { alignItems: 'flex-end', gap: 2 },
+  priceBelow: { alignItems: 'baseline', flexDirection: 'row', gap: SPACE.s, width: '100%' },
 });

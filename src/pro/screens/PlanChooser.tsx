@@ -52,7 +52,7 @@ export const PlanChooser = observer(function PlanChooser({ pro, feature }: Props
         label="Restore purchases"
         onPress={() => navigation.open('RestorePurchase', {})}
       />
-      <Text variant="caption" tone="muted" style={styles.centred}>
+      <Text variant="caption" tone="muted" centred>
         You pay through Stripe in your browser, with no account. Scanning stays free.
       </Text>
     </Screen>
@@ -93,8 +93,7 @@ const BuyFooter = observer(function BuyFooter({ pro, product }: { pro: Pro; prod
         onPress={() => product && purchase.buy(product.id)}
       />
       {product && (
-        // The footer does not scroll, so this may not grow until it hides the plans.
-        <Text variant="caption" tone="muted" maxFontSizeMultiplier={1.5} style={styles.centred}>
+        <Text variant="caption" tone="muted" centred>
           {terms(product, entitlement.current)}
         </Text>
       )}
@@ -104,5 +103,4 @@ const BuyFooter = observer(function BuyFooter({ pro, product }: { pro: Pro; prod
 
 const styles = StyleSheet.create({
   plans: { gap: SPACE.s },
-  centred: { textAlign: 'center' },
 });

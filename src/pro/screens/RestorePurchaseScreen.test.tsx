@@ -39,7 +39,7 @@ test('a wrong code stays in the field to be corrected', async () => {
 
   await restoreWith('X'.repeat(28));
 
-  await see('No purchase has this code');
+  await see('No purchase has this code.');
   expect(onScreen().getByLabelText('Purchase code')).toHaveDisplayValue('X'.repeat(28));
 });
 

@@ -26,7 +26,7 @@ export const RestorePurchaseScreen = observer(function RestorePurchaseScreen(pro
   if (state.kind === 'tryingKeptCode') {
     return (
       <Screen>
-        <EmptyState icon={Search} title="Looking for your purchase" />
+        <EmptyState icon={Search} title="Looking for your purchase…" />
       </Screen>
     );
   }
@@ -62,9 +62,7 @@ const CodeForm = observer(function CodeForm({ restore }: { restore: RestoreStore
         autoFocus
         mono
         multiline
-        returnKeyType="done"
         style={styles.twoLines}
-        submitBehavior="blurAndSubmit"
         trailing={<IconButton icon={ClipboardPaste} label="Paste" onPress={paste} />}
       />
       {state.kind === 'typedCodeFailed' && <ProblemNotice problem={state.problem} />}

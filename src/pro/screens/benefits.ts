@@ -1,7 +1,7 @@
 import type { LucideIcon } from 'lucide-react-native';
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import FileSpreadsheet from 'lucide-react-native/icons/file-spreadsheet';
-import Radar from 'lucide-react-native/icons/radar';
+import ScanSearch from 'lucide-react-native/icons/scan-search';
 import SquareTerminal from 'lucide-react-native/icons/square-terminal';
 import Tag from 'lucide-react-native/icons/tag';
 import type { ProFeature } from '../../platform/routes';
@@ -19,7 +19,7 @@ export const BENEFITS: Record<ProFeature, Benefit> = {
     line: 'SSH, 8 sessions at once',
     headline: 'Open a terminal',
   },
-  portScan: { icon: Radar, line: 'Scans of 10,000 ports', headline: 'Scan any port' },
+  portScan: { icon: ScanSearch, line: 'Scans of 10,000 ports', headline: 'Scan any port' },
   rename: { icon: Tag, line: 'Your own device names', headline: 'Name your devices' },
   history: { icon: CalendarClock, line: 'Full scan history', headline: 'See every scan' },
   export: { icon: FileSpreadsheet, line: 'CSV export', headline: 'Export your scans' },

@@ -1,6 +1,6 @@
 import { observer } from 'mobx-react-lite';
 import { StyleSheet, View } from 'react-native';
-import { Text } from '../../ui/Text';
+import { SectionTitle } from '../../ui/SectionTitle';
 import { SPACE } from '../../ui/theme';
 import type { Sessions } from '../Sessions';
 import { SessionTab } from './SessionTab';
@@ -10,9 +10,7 @@ export const OpenSessions = observer(function OpenSessions({ sessions }: { sessi
   if (sessions.all.length === 0) return null;
   return (
     <View style={styles.frame}>
-      <Text variant="label" tone="muted" role="heading" style={styles.heading}>
-        Open sessions
-      </Text>
+      <SectionTitle>Open sessions</SectionTitle>
       <View role="tablist" style={styles.tabs}>
         {sessions.all.map(session => (
           <SessionTab key={session.id} sessions={sessions} session={session} />
@@ -24,6 +22,5 @@ export const OpenSessions = observer(function OpenSessions({ sessions }: { sessi
 
 const styles = StyleSheet.create({
   frame: { gap: SPACE.s },
-  heading: { paddingHorizontal: SPACE.l },
   tabs: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACE.s },
 });

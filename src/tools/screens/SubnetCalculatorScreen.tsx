@@ -33,7 +33,6 @@ export function SubnetCalculatorScreen({ network }: { network: NetworkStore }): 
         error={isWrong ? parsed.problem : undefined}
         mono
         keyboardType="numbers-and-punctuation"
-        returnKeyType="done"
         onChangeText={change}
         onSubmitEditing={() => setIsSubmitted(true)}
       />

@@ -1,6 +1,6 @@
 import { useState, type ReactElement } from 'react';
-import { Row } from '../../ui/Row';
-import { Section } from '../../ui/Section';
+import { Row } from './Row';
+import { Section } from './Section';
 
 const PAGE_SIZE = 20;
 
