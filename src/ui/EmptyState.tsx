@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { Lamp } from './Lamp';
 import { Text } from './Text';
 import { SPACE } from './theme';
+import { useRoom } from './useRoom';
 
 interface Props {
   icon: LucideIcon;
@@ -14,9 +15,10 @@ interface Props {
 }
 
 export function EmptyState({ icon, title, detail, children }: Props): ReactElement {
+  const { isShort } = useRoom();
   return (
     <View style={styles.empty}>
-      <Lamp icon={icon} size={84} />
+      {!isShort && <Lamp icon={icon} size={84} />}
       <Text variant="heading" role="heading" centred>
         {title}
       </Text>

@@ -12,7 +12,7 @@ export const Confirmation = observer(function Confirmation({ pro }: { pro: Pro }
   const { navigation } = useScreen();
   return (
     <Screen footer={<Button kind="primary" label="Done" onPress={() => navigation.close()} />}>
-      <LampPanel {...statusOf(pro.entitlement)} />
+      <LampPanel large {...statusOf(pro.entitlement)} />
       <PurchaseCodeCard pro={pro} />
     </Screen>
   );

@@ -3,6 +3,7 @@ import Smartphone from 'lucide-react-native/icons/smartphone';
 import Wifi from 'lucide-react-native/icons/wifi';
 import { observer } from 'mobx-react-lite';
 import { useEffect } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import type { NetworkStore } from '../../net/NetworkStore';
 import { Button } from '../../ui/Button';
 import { GlowPanel } from '../../ui/GlowPanel';
@@ -14,6 +15,9 @@ import { Screen } from '../../ui/Screen';
 import { Section } from '../../ui/Section';
 import { Text } from '../../ui/Text';
 import type { SettingsStore } from '../SettingsStore';
+
+/** How much of the window's height the lantern takes. */
+const LANTERN_SHARE = 0.22;
 
 const PROMISES = [
   {
@@ -40,6 +44,7 @@ interface Props {
 
 export const OnboardingScreen = observer(function OnboardingScreen({ network, settings }: Props) {
   const { permission } = network;
+  const { height } = useWindowDimensions();
 
   // The grant can also arrive later, when the user comes back from the system's settings.
   useEffect(() => {
@@ -48,20 +53,24 @@ export const OnboardingScreen = observer(function OnboardingScreen({ network, se
 
   const footer =
     permission === 'denied' ? (
-      <Button label="Continue without it" onPress={() => settings.update({ onboarded: true })} />
+      <>
+        <PermissionNotice />
+        <Button label="Continue without it" onPress={() => settings.update({ onboarded: true })} />
+      </>
     ) : (
       <Button kind="primary" label="Continue" onPress={() => network.requestPermission()} />
     );
 
   return (
     <Screen footer={footer}>
-      {permission === 'denied' && <PermissionNotice />}
       <GlowPanel>
-        <Lantern size={112} />
-        <Text variant="title" role="heading">
+        <View style={styles.lantern}>
+          <Lantern size={height * LANTERN_SHARE} />
+        </View>
+        <Text variant="title" role="heading" centred>
           See what is on your network
         </Text>
-        <Text tone="muted">
+        <Text tone="muted" centred>
           Lanterm finds every device, checks on it, and opens a terminal to it.
         </Text>
       </GlowPanel>
@@ -72,4 +81,8 @@ export const OnboardingScreen = observer(function OnboardingScreen({ network, se
       </Section>
     </Screen>
   );
+});
+
+const styles = StyleSheet.create({
+  lantern: { alignItems: 'center' },
 });

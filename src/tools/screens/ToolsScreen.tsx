@@ -4,6 +4,7 @@ import { Row } from '../../ui/Row';
 import { Screen } from '../../ui/Screen';
 import { useScreen } from '../../ui/ScreenContext';
 import { Section } from '../../ui/Section';
+import { useRoom } from '../../ui/useRoom';
 import { CATALOGUE, type ToolName } from './catalogue';
 
 export function ToolsScreen(): ReactElement {
@@ -26,12 +27,13 @@ export function ToolsScreen(): ReactElement {
 
 function ToolRow({ name }: { name: ToolName }): ReactElement {
   const { navigation } = useScreen();
+  const { isNarrow } = useRoom();
   const { title, icon, question } = CATALOGUE[name];
   return (
     <Row
       title={title}
       detail={question}
-      leading={<Lamp icon={icon} lit />}
+      leading={!isNarrow && <Lamp icon={icon} lit />}
       onPress={() => navigation.open(name, {})}
     />
   );
