@@ -198,3 +198,65 @@ test('clearing all data removes hosts and their secrets, and leaves other items'
   expect(platform.storage.contents('hosts')).toEqual({});
   expect(app.hosts.saved.all).toEqual([]);
 });
+
+describe.each([
+  ['is not listed', secrets => jest.spyOn(secrets, 'names').mockResolvedValueOnce([])],
+  [
+    'is not found',
+    secrets => jest.spyOn(secrets, 'read').mockResolvedValueOnce({ kind: 'missing' }),
+  ],
+])('a keychain item that %s', (_how, hideOnce) => {
+  test('is kept unless the user gives it up', async () => {
+    const { app, platform } = await loadApp({ pro: true });
+    await addHost(app, { label: 'nas', password: 'nas-secret' });
+    platform.dialogs.userAgrees = false;
+    hideOnce(platform.secrets);
+
+    await app.hosts.vault.unlock('Connect');
+
+    expect(await savedPasswords(app)).toEqual({ nas: 'nas-secret' });
+  });
+});
+
+test.each([true, false])('lost secrets are asked about once, with the lock %s', async locked => {
+  const { app, platform, secrets } = await appWithPasswords({ locked });
+  secrets.items.clear();
+
+  await app.hosts.vault.unlock('Connect');
+  await app.hosts.vault.unlock('Connect');
+
+  expect(platform.dialogs.asked).toMatchObject([{ action: 'Go on without them' }]);
+});
+
+describe('saving and connecting with one tap', () => {
+  const saveAndConnect = app =>
+    app.hosts.vault.withOneUnlock(async () => {
+      await addHost(app, { label: 'new', password: 'new-secret' });
+      void app.hosts.vault.unlock('Connect');
+    });
+
+  test('prompts once', async () => {
+    const { app, secrets } = await appWithPasswords();
+
+    await saveAndConnect(app);
+
+    expect(secrets.prompts).toEqual(['Save new']);
+  });
+
+  test('prompts for the connection if saving did not', async () => {
+    const { app, platform } = await loadApp({ pro: true });
+
+    await saveAndConnect(app);
+
+    expect(platform.secrets.prompts).toEqual(['Connect']);
+  });
+
+  test('leaves the next connection to prompt again', async () => {
+    const { app, secrets } = await appWithPasswords();
+    await saveAndConnect(app);
+
+    await app.hosts.vault.unlock('Connect again');
+
+    expect(secrets.prompts).toContain('Connect again');
+  });
+});

@@ -1,26 +1,21 @@
-import { makeObservable, observableRef, runInAction } from 'mobx';
 import pLimit from 'p-limit';
-import type { Secrets } from '../platform/Secrets';
+import type { Confirmation } from '../platform/Dialogs';
+import type { Platform } from '../platform/Platform';
 import type { Records } from '../storage/Records';
+import { KeychainItem } from './KeychainItem';
 import { DONE, type Outcome } from './Outcome';
-import {
-  decodeSecrets,
-  encodeSecrets,
-  itemAfter,
-  vaultItems,
-  type SecretsById,
-  type VaultItem,
-} from './vaultFormat';
+import { decodeSecrets, encodeSecrets, type SecretsById } from './vaultFormat';
 
 export interface LockSetting {
   readonly biometricLock: boolean;
   update(changes: { biometricLock: boolean }): Promise<boolean>;
 }
 
-interface Dependencies {
-  secrets: Secrets;
+interface Dependencies extends Pick<Platform, 'dialogs' | 'secrets'> {
   settings: LockSetting;
   records: Pick<Records, 'problems'>;
+  /** Whether a saved host or key counts on a secret. */
+  expectsSecrets(): boolean;
 }
 
 /** What one unlock gave. Hold it no longer than the task that the user unlocked for. */
@@ -41,30 +36,37 @@ export interface VaultChange {
 }
 
 const LEFT_BEHIND = 'An old password or key could not be removed from the keychain.';
+const GIVE_UP_SECRETS: Confirmation = {
+  title: 'Your saved passwords and keys are not in the keychain.',
+  message:
+    'They do not move to a new phone, and removing the screen lock erases them. If neither has happened, cancel and try again.',
+  action: 'Go on without them',
+  destructive: true,
+};
+const EMPTY: Outcome<Unlocked> = { kind: 'done', value: { itemName: undefined, secrets: {} } };
 
-/**
- * Every password and private key, in one keychain item, so that any task costs one prompt.
- * The keychain loses an item whose overwriting fails, so each version is written under a new name
- * before the last is removed.
- */
+/** Every password and private key, in one keychain item, so that any task costs one prompt. */
 export class Vault {
-  private items: VaultItem[] = [];
+  private readonly item: KeychainItem;
   private readonly inTurn = pLimit(1);
+  /** There only during `withOneUnlock`. */
+  private shared: { unlocked?: Unlocked } | undefined = undefined;
 
   constructor(private readonly deps: Dependencies) {
-    makeObservable<Vault, 'items'>(this, { items: observableRef });
+    this.item = new KeychainItem(deps.secrets, () => this.reportLeftBehind());
   }
 
   /** The keychain has the last word, so the lock never shows as on beside an unlocked copy. */
   get locked(): boolean {
-    if (this.items.length === 0) return this.deps.settings.biometricLock;
-    return this.items.every(item => item.locked);
+    const { versions } = this.item;
+    if (versions.length === 0) return this.deps.settings.biometricLock;
+    return versions.every(version => version.locked);
   }
 
   /** Finishes a rewrite that the app's last run did not live to finish. */
   async load(): Promise<void> {
     await this.withKeychain(async () => {
-      await this.removeItems(this.items.slice(1));
+      await this.item.remove(this.item.versions.slice(1));
       await this.rememberLock();
       return DONE;
     });
@@ -74,10 +76,21 @@ export class Vault {
   unlock(reason: string): Promise<Outcome<Unlocked>> {
     return this.withKeychain(async () => {
       const read = await this.read(reason);
-      if (read.kind !== 'done' || read.value.itemName || !this.locked) return read;
+      if (read.kind !== 'done' || read.value.itemName) return read;
       const made = await this.write({}, reason);
       return made.kind === 'done' ? this.read(reason) : made;
     });
+  }
+
+  /** For a tap that does two things, such as saving and connecting. Its first prompt serves both. */
+  async withOneUnlock(task: () => Promise<void>): Promise<void> {
+    this.shared = {};
+    try {
+      await task();
+    } finally {
+      // In turn, because the task may have asked for an unlock and not waited for it.
+      await this.inTurn(() => (this.shared = undefined));
+    }
   }
 
   /** Adds before the record is saved and drops after, so no record ever lacks its secret. */
@@ -111,33 +124,38 @@ export class Vault {
 
   async clear(): Promise<void> {
     const outcome = await this.withKeychain(async () => {
-      await this.removeItems(this.items);
+      await this.item.remove(this.item.versions);
       return DONE;
     });
-    if (outcome.kind !== 'done') this.deps.records.problems.report(LEFT_BEHIND);
+    if (outcome.kind !== 'done') this.reportLeftBehind();
   }
 
   private withKeychain<T>(task: () => Promise<Outcome<T>>): Promise<Outcome<T>> {
     return this.inTurn(async (): Promise<Outcome<T>> => {
-      const names = await this.deps.secrets.names().catch(() => undefined);
-      if (!names) return { kind: 'failed', message: 'Unlock your phone and try again.' };
-      this.setItems(vaultItems(names));
-      return task();
+      if (await this.item.refresh()) return task();
+      return { kind: 'failed', message: 'Unlock your phone and try again.' };
     });
   }
 
-  private async read(reason: string, known?: Unlocked): Promise<Outcome<Unlocked>> {
-    const empty: Outcome<Unlocked> = { kind: 'done', value: { itemName: undefined, secrets: {} } };
-    const itemName = this.items[0]?.name;
-    if (itemName === undefined) return empty;
+  private async read(reason: string, known = this.shared?.unlocked): Promise<Outcome<Unlocked>> {
+    const itemName = this.item.name;
+    if (itemName === undefined) return this.deps.expectsSecrets() ? this.giveUpSecrets() : EMPTY;
     if (itemName === known?.itemName) return { kind: 'done', value: known };
 
     const read = await this.deps.secrets.read(itemName, reason);
-    if (read.kind === 'missing') return empty;
+    if (read.kind === 'missing') return this.giveUpSecrets();
     if (read.kind !== 'found') return read;
     const secrets = decodeSecrets(read.value);
-    if (secrets) return { kind: 'done', value: { itemName, secrets } };
-    return { kind: 'failed', message: 'What it holds is damaged. Clear all data in Settings.' };
+    if (!secrets) {
+      return { kind: 'failed', message: 'What it holds is damaged. Clear all data in Settings.' };
+    }
+    if (this.shared) this.shared.unlocked = { itemName, secrets };
+    return { kind: 'done', value: { itemName, secrets } };
+  }
+
+  /** An item that is gone looks like one that is away for a moment, and a write would end both. */
+  private async giveUpSecrets(): Promise<Outcome<Unlocked>> {
+    return (await this.deps.dialogs.confirm(GIVE_UP_SECRETS)) ? EMPTY : { kind: 'cancelled' };
   }
 
   private async write(
@@ -145,13 +163,9 @@ export class Vault {
     reason: string,
     locked = this.locked,
   ): Promise<Outcome> {
-    const older = this.items;
-    const item = itemAfter(older[0], locked);
-    const text = encodeSecrets(secrets);
-    const written = await this.deps.secrets.write(item.name, text, { locked, reason });
+    const written = await this.item.write(encodeSecrets(secrets), { locked, reason });
     if (written.kind !== 'saved') return written;
-    this.setItems([item, ...older]);
-    await this.removeItems(older);
+    if (this.shared?.unlocked) this.shared.unlocked = { itemName: this.item.name, secrets };
     return DONE;
   }
 
@@ -159,19 +173,7 @@ export class Vault {
     if (id === undefined || !(id in secrets)) return;
     const { [id]: _dropped, ...rest } = secrets;
     const written = await this.write(rest, reason);
-    if (written.kind !== 'done') this.deps.records.problems.report(LEFT_BEHIND);
-  }
-
-  /** Oldest first, so that an interruption never leaves an old version as the newest. */
-  private async removeItems(items: VaultItem[]): Promise<void> {
-    try {
-      for (const item of [...items].reverse()) {
-        await this.deps.secrets.remove(item.name);
-        this.setItems(this.items.filter(each => each !== item));
-      }
-    } catch {
-      this.deps.records.problems.report(LEFT_BEHIND);
-    }
+    if (written.kind !== 'done') this.reportLeftBehind();
   }
 
   private async rememberLock(): Promise<void> {
@@ -180,7 +182,7 @@ export class Vault {
     if (settings.biometricLock !== biometricLock) await settings.update({ biometricLock });
   }
 
-  private setItems(items: VaultItem[]): void {
-    runInAction(() => (this.items = items));
+  private reportLeftBehind(): void {
+    this.deps.records.problems.report(LEFT_BEHIND);
   }
 }

@@ -16,7 +16,7 @@ export interface Hosts {
   clear(): Promise<void>;
 }
 
-interface Dependencies extends Pick<Platform, 'clock' | 'engine' | 'secrets'> {
+interface Dependencies extends Pick<Platform, 'clock' | 'dialogs' | 'engine' | 'secrets'> {
   records: Records;
   settings: LockSetting & { readonly onboarded: boolean };
   entitlement: ProStatus;
@@ -28,7 +28,9 @@ const KEYS = { name: 'keys', label: 'SSH keys', schema: sshKeySchema };
 export function createHosts(deps: Dependencies): Hosts {
   const hostList = new SavedList(deps.records.collection(HOSTS));
   const keyList = new SavedList(deps.records.collection(KEYS));
-  const vault = new Vault(deps);
+  const expectsSecrets = (): boolean =>
+    keyList.all.length > 0 || hostList.all.some(host => host.passwordId !== undefined);
+  const vault = new Vault({ ...deps, expectsSecrets });
   const parts = { ...deps, hostList, keyList, vault };
 
   /** Unreadable settings look like a first launch too, so storage must also say that it is empty. */
