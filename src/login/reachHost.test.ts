@@ -53,11 +53,37 @@ test('a name without an address is not found', async () => {
 });
 
 test('without the local network permission, silence points to it', async () => {
-  const { app, clock, platform, start } = await namedHost({ [FIRST]: 'timedOut' });
+  const { app, clock, platform, start } = await namedHost({ [FIRST]: 'timedOut' }, { host: FIRST });
   platform.networkStatus.permission = 'denied';
   await app.network.checkPermission();
 
   const result = await clock.finish(start().result);
 
   expect(result.detail).toContain('Local network access is off');
+});
+
+test('the next address is tried while the first stays silent', async () => {
+  const { clock, start } = await namedHost({ [FIRST]: 'timedOut' });
+
+  expect((await clock.finish(start().result)).kind).toBe('loggedIn');
+  expect(clock.uptimeMs()).toBe(2000);
+});
+
+test('the next address is left alone when the first answers', async () => {
+  const { clock, server, start } = await namedHost({ [FIRST]: 'notSsh' });
+
+  await clock.finish(start().result);
+
+  expect(server.connects.map(connect => connect.ip)).toEqual([FIRST]);
+});
+
+test('an address that answers after another leaves no connection open', async () => {
+  const { clock, server, start } = await namedHost({});
+  server.delaysMs = { [FIRST]: 5000 };
+
+  start();
+  await clock.advance(10_000);
+
+  expect(server.connects).toHaveLength(2);
+  expect(server.connectionsOpen).toBe(1);
 });

@@ -20,6 +20,7 @@ export class ScriptedServer {
   addresses = [];
   /** The kind of error with which each address fails. `timedOut` takes its time. */
   failures = {};
+  delaysMs = {};
   connects = [];
   requests = [];
   connectionsOpen = 0;
@@ -35,6 +36,7 @@ export class ScriptedServer {
 
   sshConnect = async options => {
     this.connects.push(options);
+    if (options.ip in this.delaysMs) await this.clock.sleep(this.delaysMs[options.ip]);
     const failure = this.failures[options.ip];
     if (failure === 'timedOut') await this.clock.sleep(options.timeoutMs);
     if (failure) throw new EngineError(failure);
