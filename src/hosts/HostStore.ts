@@ -1,5 +1,6 @@
 import type { HostKey } from 'lanterm-engine/client/Engine';
 import { computed, makeObservable } from 'mobx';
+import type { Cancel } from '../platform/Cancel';
 import type { Clock } from '../platform/Clock';
 import type { ProStatus } from '../pro/ProStatus';
 import { newId } from '../storage/newId';
@@ -18,6 +19,8 @@ interface Dependencies {
 }
 
 export class HostStore {
+  private readonly editListeners = new Set<(hostId: string) => void>();
+
   constructor(private readonly deps: Dependencies) {
     makeObservable(this, { all: computed });
   }
@@ -36,6 +39,12 @@ export class HostStore {
     return this.deps.hostList.find(id);
   }
 
+  /** Tells of each host that the user saves or deletes, and not of what a login changes. */
+  onEdit(listener: (hostId: string) => void): Cancel {
+    this.editListeners.add(listener);
+    return () => void this.editListeners.delete(listener);
+  }
+
   /** Saves a new host, or changes the one with this id. Gives its id. */
   async save(draft: HostDraft, id: string = newId()): Promise<Outcome<string>> {
     if (this.readOnly) return { kind: 'needsPro' };
@@ -51,15 +60,19 @@ export class HostStore {
       dropId: keepsOld ? undefined : oldPasswordId,
       saveRecord: () => this.write(id, draft, keepsOld ? oldPasswordId : add?.id),
     });
-    return outcome.kind === 'done' ? { kind: 'done', value: id } : outcome;
+    if (outcome.kind !== 'done') return outcome;
+    this.announceEdit(id);
+    return { kind: 'done', value: id };
   }
 
-  remove(host: Host): Promise<Outcome> {
-    return this.deps.vault.change({
+  async remove(host: Host): Promise<Outcome> {
+    const outcome = await this.deps.vault.change({
       reason: `Delete ${host.label}`,
       dropId: this.find(host.id)?.passwordId,
       saveRecord: () => this.deps.hostList.remove(host.id),
     });
+    if (outcome.kind === 'done') this.announceEdit(host.id);
+    return outcome;
   }
 
   async trustHostKey(id: string, { fingerprint, algorithm }: HostKey): Promise<void> {
@@ -91,6 +104,10 @@ export class HostStore {
       saveRecord: () => this.deps.hostList.update(id, changes),
       unlocked,
     });
+  }
+
+  private announceEdit(hostId: string): void {
+    this.editListeners.forEach(listener => listener(hostId));
   }
 
   /** Leaves the pinned host key alone: a machine at a new address has to prove that it is the same. */

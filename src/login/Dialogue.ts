@@ -4,7 +4,7 @@ import { action, makeObservable, observable, observableRef, runInAction } from '
 import type { Cancel } from '../platform/Cancel';
 import type { Clock } from '../platform/Clock';
 import { newId } from '../storage/newId';
-import { cancelled, failed } from './failures';
+import { cancelled, failed, type LoginEnded } from './failures';
 import type { Prompts, Question, YesOrNo } from './Question';
 import { linksIn, plainLines } from './serverText';
 
@@ -19,7 +19,8 @@ export class Dialogue {
   step: LoginStep = 'unlocking';
   banner = '';
   question: Question | undefined = undefined;
-  private ended = false;
+  /** What every wait rejects with, once the login has ended. */
+  ending: LoginEnded | undefined = undefined;
   private interrupt: Cancel | undefined = undefined;
   private readonly connections = new Set<SshConnection>();
 
@@ -53,8 +54,8 @@ export class Dialogue {
   /** Starts nothing once the login has ended, and rejects as soon as it does. */
   wait<T>(start: () => Promise<T>): Promise<T> {
     return new Promise((resolve, reject) => {
-      this.interrupt = () => reject(cancelled());
-      if (this.ended) this.interrupt();
+      this.interrupt = () => reject(this.ending);
+      if (this.ending) this.interrupt();
       else start().then(resolve, reject);
     });
   }
@@ -84,18 +85,18 @@ export class Dialogue {
   /** Shows the connection's banners, and closes it with the login unless it is handed over. */
   adopt(connection: SshConnection): void {
     this.connections.add(connection);
-    if (this.ended) this.end();
+    if (this.ending) this.end();
     // A connection that fails says so to the login request that waits on it.
     else this.showBanners(connection).catch(() => undefined);
   }
 
   handOver(connection: SshConnection): void {
-    if (this.ended) throw cancelled();
+    if (this.ending) throw this.ending;
     this.connections.delete(connection);
   }
 
-  end(): void {
-    this.ended = true;
+  end(ending: LoginEnded = cancelled()): void {
+    this.ending ??= ending;
     this.interrupt?.();
     this.connections.forEach(connection => void connection.close());
     this.connections.clear();

@@ -26,6 +26,11 @@ export class Login<Success = LoggedIn> {
     return this.dialogue.question;
   }
 
+  /** Its result is there, or is about to be. */
+  get isOver(): boolean {
+    return this.dialogue.ending !== undefined;
+  }
+
   /** Does nothing once there is a result. */
   cancel(): void {
     this.dialogue.end();

@@ -1,10 +1,12 @@
+import { when } from 'mobx';
 import type { Hosts } from '../hosts/createHosts';
 import type { Host } from '../hosts/Host';
 import type { SshKey } from '../hosts/SshKey';
 import type { NetworkStore } from '../net/NetworkStore';
+import type { Cancel } from '../platform/Cancel';
 import type { Platform } from '../platform/Platform';
 import { Dialogue } from './Dialogue';
-import { failed, refused, resultOfError } from './failures';
+import { failed, refused, resultOfError, type LoginEnded } from './failures';
 import { installKey, type Installed } from './installKey';
 import { Login } from './Login';
 import type { LoginContext } from './LoginContext';
@@ -39,9 +41,10 @@ export function createLogins({ clock, engine, hosts, network }: Dependencies): L
     host: Host | undefined,
     dialogue: Dialogue,
   ): Promise<Success | NoLogin> {
-    if (!host) return failed('This host has been deleted.', 'Add it again to connect.').result;
+    if (!host) return hostDeleted().result;
     if (hosts.saved.readOnly) return refused({ kind: 'needsPro' }).result;
     underWay.add(dialogue);
+    const watches = endWhenOutdated(host, dialogue);
     try {
       return await task({ clock, engine, hosts, host, dialogue });
     } catch (error) {
@@ -51,9 +54,23 @@ export function createLogins({ clock, engine, hosts, network }: Dependencies): L
         network.permission === 'denied',
       );
     } finally {
+      watches.forEach(stop => stop());
       underWay.delete(dialogue);
       dialogue.end();
     }
+  }
+
+  /** A login that went on would save one machine's host key or password for another. */
+  function endWhenOutdated({ id }: Host, dialogue: Dialogue): Cancel[] {
+    return [
+      hosts.saved.onEdit(editedId => {
+        if (editedId === id) dialogue.end(hosts.saved.find(id) ? hostEdited() : hostDeleted());
+      }),
+      when(
+        () => hosts.saved.readOnly,
+        () => dialogue.end(refused({ kind: 'needsPro' })),
+      ),
+    ];
   }
 
   const cancelAll = (): void => underWay.forEach(dialogue => dialogue.end());
@@ -64,4 +81,12 @@ export function createLogins({ clock, engine, hosts, network }: Dependencies): L
     clear: cancelAll,
     dispose: cancelAll,
   };
+}
+
+function hostEdited(): LoginEnded {
+  return failed('This host was edited during the login.', 'Connect again to use its new details.');
+}
+
+function hostDeleted(): LoginEnded {
+  return failed('This host has been deleted.', 'Add it again to connect.');
 }

@@ -9,5 +9,5 @@ export async function scriptedLogin(replies = undefined, hostFields = {}) {
   const server = new ScriptedServer(clock, replies);
   const { app, platform } = await loadApp({ pro: true, clock, engine: server });
   const hostId = await addHost(app, { password: 'saved', trustedKey: HOST_KEY, ...hostFields });
-  return { app, platform, clock, server, start: () => app.logins.start(hostId) };
+  return { app, platform, clock, server, hostId, start: () => app.logins.start(hostId) };
 }
