@@ -11,6 +11,7 @@ import { explainEnd, NO_SHELL, type Explanation } from './explainEnd';
 import { Output } from './Output';
 import type { PageChannel } from './PageChannel';
 import { Shell } from './Shell';
+import { withStartCommand } from './withStartCommand';
 
 export type Ended = { kind: 'disconnected' | 'failed' } & Explanation;
 export type SessionState = { kind: 'connecting'; login: Login } | { kind: 'connected' } | Ended;
@@ -72,8 +73,13 @@ export class Session {
   }
 
   reconnect(): void {
-    const { ended } = this;
-    if (ended) this.become(this.logIn(() => this.become(ended)));
+    const { state } = this;
+    // “Save and connect” ends a login under way, and gets here before that login's result.
+    if (state.kind === 'connecting' && state.login.isOver) {
+      void state.login.result.then(() => this.logInAgain());
+    } else {
+      this.logInAgain();
+    }
   }
 
   write(data: string): void {
@@ -105,14 +111,21 @@ export class Session {
     this.output.closeInPage();
   }
 
+  private logInAgain(): void {
+    const { ended } = this;
+    if (ended && !this.closed) this.become(this.logIn(() => this.become(ended)));
+  }
+
   private logIn(onCancelled: () => void): SessionState {
     const login = this.deps.logins.start(this.hostId);
     void login.result.then(result => {
       if (result.kind === 'cancelled') return onCancelled();
       this.showBanner(login.banner);
       if (result.kind === 'failed') return this.become(result);
-      if (this.closed) return result.connection.close();
-      return this.runShell(result.connection, login.host?.startCommand);
+      const { connection } = result;
+      if (this.closed) return connection.close();
+      const command = login.host?.startCommand;
+      return this.runShell(command ? withStartCommand(connection, command) : connection);
     });
     return { kind: 'connecting', login };
   }
@@ -124,13 +137,13 @@ export class Session {
     if (banner) this.output.send(encode(`${banner}\n`.replaceAll('\n', '\r\n')));
   }
 
-  private async runShell(connection: SshConnection, command: string | undefined): Promise<void> {
+  private async runShell(connection: SshConnection): Promise<void> {
     const shell = new Shell(connection, end =>
       this.become({ kind: 'disconnected', ...explainEnd(end) }),
     );
     this.shell = shell;
     const { size } = this;
-    const opened = await shell.open({ ...size, command }, this.deps.clock);
+    const opened = await shell.open(size, this.deps.clock);
     if (!opened) return this.become({ kind: 'failed', ...NO_SHELL });
     if (this.size !== size) shell.resize(this.size);
     this.become({ kind: 'connected' });

@@ -1,5 +1,6 @@
 import { setImmediate as nextTurn } from 'node:timers/promises';
 import { when } from 'mobx';
+import { editHost } from '../../test/editHost';
 import { onFakeShells } from '../../test/terminal/onFakeShells';
 
 async function withEightOpen() {
@@ -115,4 +116,20 @@ test('clearing all data closes every session, and opens none that was waiting', 
 
   expect(sessions.all).toEqual([]);
   expect(server.connections.map(connection => connection.closed)).toEqual(Array(8).fill(true));
+});
+
+test('a host that is edited during its login is connected at its new address', async () => {
+  const { app, sessions, server, hostId } = await onFakeShells();
+  const connect = jest
+    .spyOn(server, 'sshConnect')
+    .mockReturnValueOnce(new Promise(() => undefined));
+  sessions.connect(hostId);
+  await nextTurn();
+
+  await editHost(app, hostId, { host: '192.0.2.99' });
+  sessions.connect(hostId);
+  await nextTurn();
+
+  expect(connect).toHaveBeenLastCalledWith(expect.objectContaining({ ip: '192.0.2.99' }));
+  expect(sessions.all.map(session => session.isLive)).toEqual([true]);
 });

@@ -40,21 +40,21 @@ class FakeShell {
   resize = async (cols, rows) => void this.sizes.push({ cols, rows });
   checkAlive = () => new Promise(resolve => (this.answerCheck = resolve));
 
-  async openShell(options) {
+  openShell = async options => {
     this.options = options;
     await Promise.race([this.grantShell(), this.nextChange()]);
     if (this.closed) throw new EngineError('closed');
-  }
+  };
 
-  async read() {
+  read = async () => {
     if (this.unread.length === 0 && !this.closed) await this.nextChange();
     return this.closed ? { kind: 'end', reason: { kind: 'closed' } } : this.unread.shift();
-  }
+  };
 
-  async close() {
+  close = async () => {
     this.closed = true;
     this.onChange();
-  }
+  };
 
   print(...batches) {
     this.unread.push(...batches.map(text => ({ kind: 'data', data: btoa(text) })));

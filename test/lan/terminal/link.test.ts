@@ -4,7 +4,7 @@ import { HOME_WIFI } from '../../fakes/FakeNetworkStatus';
 import { startOpenSsh } from '../harness/ssh/startOpenSsh';
 import { waitUntil } from '../harness/waitUntil';
 import { inShell } from './inShell';
-import { IN_TMUX } from './tmux';
+import { IN_TMUX, tmux } from './tmux';
 
 const BLIP_MS = 3000;
 
@@ -53,10 +53,11 @@ test('after the link has gone down, Reconnect lands in the tmux session that was
   await world.page.see('set 0');
   await loseWifi(world);
   await when(() => !world.session.isLive);
+  await tmux(world, 'send-keys', 'echo meanwhile $?', 'Enter');
   await regainWifi(world);
 
   await reconnect(world);
-  await world.page.see('set 0');
+  await world.page.see('meanwhile 0');
   await world.page.enter('echo $((kept + 1))');
 
   await world.page.see(/^42/);

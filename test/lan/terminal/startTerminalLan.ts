@@ -15,7 +15,7 @@ export type TerminalLan = Awaited<ReturnType<typeof startTerminalLan>>;
 
 /** A Pro user's app with the real engine and the real page, and one SSH server that it trusts. */
 export async function startTerminalLan(browser, options = {}) {
-  const { startServer = startOpenSsh, host = {}, delay } = options;
+  const { startServer = startOpenSsh, host = {}, prompt = PROMPT, delay } = options;
   const lan = await startLan();
   const engine = startEngine();
   const platform = fakePlatform({ engine: engine.engine });
@@ -34,7 +34,7 @@ export async function startTerminalLan(browser, options = {}) {
 
   async function openShell() {
     const session = await openSession(app, hostId);
-    await page.see(PROMPT);
+    await page.see(prompt);
     return session;
   }
 

@@ -1,8 +1,12 @@
 import { waitUntil } from '../harness/waitUntil';
 
 /** With no status line, tmux's one pane is the whole screen. */
+const START_TMUX = 'tmux -u -S ~/tmux new -As main \\; set status off \\; set mouse on';
+
+/** The shell in tmux has a prompt of its own, so that a test does not type into the one outside. */
 export const IN_TMUX = {
-  host: { startCommand: 'tmux -u -S ~/tmux new -As main \\; set status off \\; set mouse on' },
+  host: { startCommand: `PROMPT_COMMAND="PS1='tmux:\\w$ '" ${START_TMUX}` },
+  prompt: 'tmux:~$',
 };
 
 export function tmux({ machine, user }, ...args) {
