@@ -14,7 +14,7 @@ export interface FakeHost {
   jitterMs?: number;
   /** The share of round trips that are lost, from 0 to 1. */
   loss?: number;
-  /** Drops a packet that this picks out. */
+  /** Sees every packet, also those that would get no answer, and picks out the ones to drop. */
   drops?: (packet: Packet) => boolean;
   dnsName?: string;
   mdnsName?: string;
@@ -159,13 +159,14 @@ export class FakeNetwork {
   /** Waits for the reply and gives its round trip, or waits out the time and gives nothing. */
   private async reply(packet: Packet, wouldAnswer: boolean, timeoutMs: number) {
     const host = this.hostAt(packet.ip);
-    const rttMs = host && wouldAnswer ? this.roundTripMs(host, packet) : Infinity;
+    const answers = host && !host.drops?.(packet) && wouldAnswer;
+    const rttMs = answers ? this.roundTripMs(host) : Infinity;
     await this.clock.sleep(Math.min(rttMs, timeoutMs));
     return rttMs <= timeoutMs ? rttMs : undefined;
   }
 
-  private roundTripMs({ delayMs = 1, jitterMs, loss, drops }: FakeHost, packet: Packet) {
-    if (drops?.(packet) || (loss && this.random.integer(0, 999) < loss * 1000)) return Infinity;
+  private roundTripMs({ delayMs = 1, jitterMs, loss }: FakeHost) {
+    if (loss && this.random.integer(0, 999) < loss * 1000) return Infinity;
     return delayMs + (jitterMs ? this.random.integer(-jitterMs, jitterMs) : 0);
   }
 }

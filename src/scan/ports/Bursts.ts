@@ -12,7 +12,6 @@ export class Bursts {
   private underWay = 0;
   private answers = 0;
   private lastBurstAtMs = 0;
-  private isSending = false;
 
   constructor(
     private readonly run: Run,
@@ -23,11 +22,11 @@ export class Bursts {
   async send(ports: readonly number[], probe: (port: number) => Promise<boolean>): Promise<void> {
     const bursts: Promise<unknown>[] = [];
     const start = (port: number) => probe(port).then(answered => this.noteEnd(answered));
-    this.isSending = true;
     this.lastBurstAtMs = this.run.uptimeMs();
     for (let sent = 0; sent < ports.length;) {
       const gapMs = await this.gap();
       const next = ports.slice(sent, sent + this.sizeAfter(gapMs));
+      if (next.length === 0) continue;
       sent += next.length;
       this.underWay += next.length;
       this.answers = 0;
@@ -36,13 +35,12 @@ export class Bursts {
       bursts.push(burst);
       this.waitingToGoLast.splice(0).forEach(go => go());
     }
-    this.isSending = false;
     await Promise.all(bursts);
   }
 
   /** The end of the next burst, which is where a packet is likeliest to be dropped. */
-  async lastTurn(): Promise<void> {
-    if (this.isSending) await new Promise<void>(resolve => this.waitingToGoLast.push(resolve));
+  lastTurn(): Promise<void> {
+    return new Promise(resolve => this.waitingToGoLast.push(resolve));
   }
 
   /** Waits for the next burst, and tells how long ago the last one really was. */

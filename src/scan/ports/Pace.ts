@@ -3,6 +3,8 @@ const GROWTH = 1.1;
 
 // One loss is ordinary on Wi-Fi.
 const LOSSES_UNTIL_OVERLOADED = 2;
+// Chance alone hardly ever loses this many.
+const LOSSES_UNTIL_RATIONED = 4;
 // By then the scan has been at its slowest for a while, so its speed is not the cause.
 const LOSSES_UNTIL_GONE = 14;
 
@@ -11,6 +13,8 @@ const LOSSES_UNTIL_GONE = 14;
  * of a probe that the host is known to answer.
  */
 export class Pace {
+  /** The host has shown that it takes only so many connections in a given time. */
+  isRationed = false;
   private window = MAX_PORTS_AT_ONCE;
   private lossesInARow = 0;
 
@@ -23,6 +27,7 @@ export class Pace {
   }
 
   noteCheck(answered: boolean): void {
+    if (answered && this.lossesInARow >= LOSSES_UNTIL_RATIONED) this.isRationed = true;
     this.lossesInARow = answered ? 0 : this.lossesInARow + 1;
     if (answered) this.window = Math.min(this.window * GROWTH, MAX_PORTS_AT_ONCE);
     else if (this.isOverloaded) this.window = Math.max(this.window / 2, 1);

@@ -94,6 +94,14 @@ test("a frame's longer bursts miss no open port on a host that cuts bursts at te
   expect(scan.open).toEqual(open);
 });
 
+test('a silent port of a host that rations connections gets at least nine tries', async () => {
+  const lan = fakeLan({ [ip]: { ...FIREWALLED, drops: rationed(200, 200) } });
+
+  await lan.scanPorts({ ip, ports: portRange(1, 300) });
+
+  expect(lan.sent({ port: 300 }).length).toBeGreaterThanOrEqual(9);
+});
+
 test('an address where nothing answers has only filtered ports', async () => {
   const scan = await fakeLan().scanPorts({ ip, ports: TOP_20_PORTS });
 

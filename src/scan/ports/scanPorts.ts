@@ -6,8 +6,12 @@ import { ScannedHost } from './ScannedHost';
 
 // With a fifth of the round trips lost, five tries miss one open port in three thousand.
 const FRUITLESS_PASSES_IF_LOSSY = 4;
+// The pace keeps testing the limit of a host that rations connections, which loses more tries.
+const FRUITLESS_PASSES_IF_RATIONED = 8;
 // A short scan may be over before any loss shows, and more tries cost it little.
 const MIN_FRUITLESS_MS = 400;
+// Five passes in a row then start in five different fifths of the list.
+const ROTATION = 2 / 5;
 
 /** How much of a port's work counts as done after no, one, two… tries without an answer. */
 const PROGRESS_BY_TRIES = [0, 0.5, 0.9, 0.93, 0.96];
@@ -63,8 +67,10 @@ class PortScan {
   }
 
   private async pass(): Promise<void> {
-    const ports = this.silentPorts.splice(0);
-    await this.host.tryPorts(ports, this.passes > 0, (port, state) => this.noteTry(port, state));
+    const silent = this.silentPorts.splice(0);
+    const isRetry = this.passes > 0;
+    const ports = isRetry ? rotated(silent) : silent;
+    await this.host.tryPorts(ports, isRetry, (port, state) => this.noteTry(port, state));
     this.passes += 1;
   }
 
@@ -81,8 +87,13 @@ class PortScan {
   }
 
   private hasWaitedEnoughSince({ passes, atMs }: { passes: number; atMs: number }): boolean {
-    const passesNeeded = this.host.isLossy ? FRUITLESS_PASSES_IF_LOSSY : 1;
+    const passesNeeded = this.fruitlessPassesNeeded();
     return this.passes - passes >= passesNeeded && this.run.uptimeMs() - atMs >= MIN_FRUITLESS_MS;
+  }
+
+  private fruitlessPassesNeeded(): number {
+    if (this.host.pace.isRationed) return FRUITLESS_PASSES_IF_RATIONED;
+    return this.host.isLossy ? FRUITLESS_PASSES_IF_LOSSY : 1;
   }
 
   private reportProgress(percent: number): void {
@@ -90,6 +101,12 @@ class PortScan {
     this.reportedPercent = percent;
     this.options.onProgress?.(percent / 100);
   }
+}
+
+/** A host that cuts bursts off drops the same places of every pass, so the ports change places. */
+function rotated(ports: number[]): number[] {
+  const start = Math.ceil(ports.length * ROTATION);
+  return [...ports.slice(start), ...ports.slice(0, start)];
 }
 
 function progressAfter(silentTries: number): number {

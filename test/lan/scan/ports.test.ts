@@ -22,6 +22,7 @@ test('each port has the state that nmap gives it', async () => {
 test.each([
   ['drops what it does not serve', { otherPorts: 'drop' }],
   ['loses a tenth of its packets', { lossPercent: 10 }],
+  ['loses a tenth in each direction', { lossPercent: 10, replyLossPercent: 10 }],
   ['is firewalled and lossy', { otherPorts: 'drop', lossPercent: 10 }],
   ['answers after 150 ± 100 ms', { delay: { ms: 150, jitterMs: 100 } }],
   [
