@@ -72,7 +72,7 @@ export const HostEditorScreen = observer(function HostEditorScreen(props: Props)
           kind="primary"
           label="Save and connect"
           disabled={change.busy}
-          onPress={() => saveAnd(connect)}
+          onPress={() => hosts.vault.withOneUnlock(() => saveAnd(connect))}
         />
       </ButtonRow>
     </>
