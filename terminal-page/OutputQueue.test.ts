@@ -1,42 +1,68 @@
 import { OutputQueue } from './OutputQueue';
 
+jest.useFakeTimers();
+
 function slowWriter() {
   const writer = {
     written: [],
-    write(data, onDrawn) {
-      writer.written.push(data);
+    write(batches, onDrawn) {
+      writer.written.push(...batches);
       writer.finish = onDrawn;
     },
   };
   return writer;
 }
 
-function queueOfThree() {
-  const [queue, first, second] = [new OutputQueue(), slowWriter(), slowWriter()];
-  queue.add(first, 'a');
-  queue.add(second, 'b');
-  queue.add(first, 'c');
-  return { queue, first, second };
+function twoHiddenAndBusy() {
+  const queue = new OutputQueue();
+  const [front, first, second] = [slowWriter(), slowWriter(), slowWriter()];
+  queue.putInFront(front);
+  queue.add(first, ['a']);
+  queue.add(second, ['b']);
+  queue.add(first, ['c']);
+  return { queue, front, first, second };
 }
 
-test('hidden sessions take in one batch at a time, in order of arrival', () => {
-  const { first, second } = queueOfThree();
+test('hidden sessions take in one message at a time, in order of arrival', () => {
+  const { first, second } = twoHiddenAndBusy();
 
   first.finish();
 
   expect([first.written, second.written]).toEqual([['a'], ['b']]);
 });
 
-test('a session that leaves the queue gets back its waiting batches', () => {
-  const { queue, first } = queueOfThree();
+test('the session in front does not queue behind hidden ones', () => {
+  const { queue, front } = twoHiddenAndBusy();
 
-  expect(queue.release(first)).toEqual(['c']);
+  queue.add(front, ['x']);
+
+  expect(front.written).toEqual(['x']);
 });
 
-test('a session that is closed in the middle of a batch does not hold up the others', () => {
-  const { queue, first, second } = queueOfThree();
+test('output waits after a switch, until the page has had time to paint', () => {
+  const { queue, first, second } = twoHiddenAndBusy();
 
-  queue.release(first);
+  queue.putInFront(second);
+  first.finish();
+  expect([first.written, second.written]).toEqual([['a'], []]);
+
+  jest.runAllTimers();
+  expect([first.written, second.written]).toEqual([['a', 'c'], ['b']]);
+});
+
+test('a switch among idle sessions holds nothing back', () => {
+  const [queue, writer] = [new OutputQueue(), slowWriter()];
+
+  queue.putInFront(writer);
+  queue.add(writer, ['prompt']);
+
+  expect(writer.written).toEqual(['prompt']);
+});
+
+test('a session that is closed in the middle of a message does not hold up the others', () => {
+  const { queue, first, second } = twoHiddenAndBusy();
+
+  queue.drop(first);
 
   expect(second.written).toEqual(['b']);
 });

@@ -1,33 +1,60 @@
 interface Writer {
-  write(data: string, onDrawn: () => void): void;
+  write(batches: string[], onDrawn: () => void): void;
 }
 
+/** xterm.js needs one frame to notice that it is in view, and one more to paint. */
+const SWITCH_PAUSE_MS = 50;
+
 /**
- * Lets hidden sessions take in one batch at a time between them.
- * However many of them are flooded, the session in front waits for one batch at most.
+ * Shares the page between sessions. The hidden ones take in one message at a time between them,
+ * so however many of them are flooded, the session in front waits for one message at most.
  */
 export class OutputQueue {
-  private waiting: { writer: Writer; data: string }[] = [];
-  private busyWith: { writer: Writer } | undefined;
+  private waiting: { writer: Writer; batches: string[] }[] = [];
+  private readonly writing = new Set<Writer>();
+  private front: Writer | undefined;
+  private paused = false;
 
-  add(writer: Writer, data: string): void {
-    this.waiting.push({ writer, data });
-    if (!this.busyWith) this.writeNext();
+  add(writer: Writer, batches: string[]): void {
+    this.waiting.push({ writer, batches });
+    this.startWrites();
   }
 
-  /** Takes a session out of the queue, and gives back the batches that waited for it. */
-  release(writer: Writer): string[] {
-    const released = this.waiting.filter(batch => batch.writer === writer);
-    this.waiting = this.waiting.filter(batch => batch.writer !== writer);
-    if (this.busyWith?.writer === writer) this.writeNext();
-    return released.map(batch => batch.data);
+  putInFront(writer: Writer | undefined): void {
+    if (writer === this.front) return;
+    this.front = writer;
+    if (this.writing.size > 0) this.pauseForPainting();
   }
 
-  private writeNext(): void {
-    const batch = this.waiting.shift();
-    this.busyWith = batch;
-    batch?.writer.write(batch.data, () => {
-      if (this.busyWith === batch) this.writeNext();
-    });
+  drop(writer: Writer): void {
+    this.waiting = this.waiting.filter(message => message.writer !== writer);
+    this.finish(writer);
+  }
+
+  private pauseForPainting(): void {
+    this.paused = true;
+    setTimeout(() => {
+      this.paused = false;
+      this.startWrites();
+    }, SWITCH_PAUSE_MS);
+  }
+
+  private startWrites(): void {
+    const next = this.waiting.find(({ writer }) => this.hasTurn(writer));
+    if (!next || this.paused) return;
+    this.waiting = this.waiting.filter(message => message !== next);
+    this.writing.add(next.writer);
+    next.writer.write(next.batches, () => this.finish(next.writer));
+    this.startWrites();
+  }
+
+  private hasTurn(writer: Writer): boolean {
+    if (writer === this.front) return !this.writing.has(writer);
+    return [...this.writing].every(other => other === this.front);
+  }
+
+  private finish(writer: Writer): void {
+    this.writing.delete(writer);
+    this.startWrites();
   }
 }

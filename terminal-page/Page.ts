@@ -12,7 +12,7 @@ const SETTLE_MS = 120;
 export class Page {
   private readonly panes = new Map<string, Pane>();
   private readonly modifiers = new StickyModifiers();
-  private readonly hiddenOutput = new OutputQueue();
+  private readonly output = new OutputQueue();
   private readonly stage: HTMLElement;
   private readonly keyBar: HTMLElement;
   private front: Pane | undefined;
@@ -39,7 +39,7 @@ export class Page {
       case 'open':
         return this.open(message.id, message.past);
       case 'output':
-        return this.write(message.id, message.data);
+        return this.write(message.id, message.batches);
       case 'paste':
         return this.panes.get(message.id)?.keyboard.paste(message.text);
       case 'close':
@@ -58,11 +58,9 @@ export class Page {
     this.panes.set(id, pane);
   }
 
-  private write(id: string, data: string): void {
+  private write(id: string, batches: string[]): void {
     const pane = this.panes.get(id);
-    if (!pane) return;
-    if (pane === this.front) pane.write(data);
-    else this.hiddenOutput.add(pane, data);
+    if (pane) this.output.add(pane, batches);
   }
 
   private close(id: string): void {
@@ -70,7 +68,7 @@ export class Page {
     if (!pane) return;
     if (pane === this.front) this.leaveFront();
     this.panes.delete(id);
-    this.hiddenOutput.release(pane);
+    this.output.drop(pane);
     pane.dispose();
   }
 
@@ -80,11 +78,11 @@ export class Page {
     const sizeIsSettled = this.live && this.front !== next;
     this.leaveFront();
     this.front = next;
+    this.output.putInFront(next);
     this.live = view.live;
     this.keyBar.classList.toggle('idle', !view.live);
     if (next) {
       next.show(view);
-      this.hiddenOutput.release(next).forEach(data => next.write(data));
       if (sizeIsSettled || !next.fitted) next.fit();
       else this.fitSoon();
     }

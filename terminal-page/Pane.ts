@@ -1,8 +1,9 @@
 import { FitAddon } from '@xterm/addon-fit';
 import { Unicode11Addon } from '@xterm/addon-unicode11';
 import { Terminal } from '@xterm/xterm';
-import { encode, toUint8Array } from 'js-base64';
+import { encode } from 'js-base64';
 import { addBox } from './elements';
+import { joinBatches } from './joinBatches';
 import { Keyboard } from './keys/Keyboard';
 import type { StickyModifiers } from './keys/StickyModifiers';
 import { FONT_FAMILY, SCROLLBACK_LINES, THEME } from './look';
@@ -54,12 +55,13 @@ export class Pane {
     return this.toldSize !== undefined;
   }
 
-  write(data: string, onDrawn?: () => void): void {
-    const bytes = toUint8Array(data);
+  /** Writes the batches as one piece, since xterm.js may stop to paint between two. */
+  write(batches: string[], onDrawn: () => void): void {
+    const bytes = joinBatches(batches);
     this.terminal.write(bytes, () => {
       this.tell({ kind: 'drawn' });
       this.snapshots.countOutput(bytes.length);
-      onDrawn?.();
+      onDrawn();
     });
   }
 
@@ -95,7 +97,7 @@ export class Pane {
 
   private replay({ screen, output }: Past): void {
     this.terminal.write(screen);
-    for (const data of output) this.terminal.write(toUint8Array(data));
+    this.terminal.write(joinBatches(output));
     // The past may hold questions, and the server has had its answers to those.
     this.terminal.write('', () => this.startAnswering());
   }

@@ -31,12 +31,19 @@ export class Snapshots {
   countOutput(bytes: number): void {
     this.bytesSinceLast += bytes;
     if (this.bytesSinceLast >= WORTH_A_SNAPSHOT_BYTES) this.takeSoon();
-    // History is slow to serialise, and a flood is about to replace it.
-    if (this.bytesSinceLast >= FLOOD_BYTES) this.take(0);
+    if (this.bytesSinceLast >= FLOOD_BYTES) this.takeInFlood();
   }
 
   dispose(): void {
     clearTimeout(this.timer);
+  }
+
+  /** History is slow to serialise and a flood is about to replace it, so it waits for the end. */
+  private takeInFlood(): void {
+    this.take(0);
+    clearTimeout(this.timer);
+    this.timer = undefined;
+    this.takeSoon();
   }
 
   private takeSoon(): void {

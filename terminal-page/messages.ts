@@ -1,4 +1,5 @@
-// What the app and the page say to each other, as JSON. An `id` is a session's; `data` is base64.
+// What the app and the page say to each other, as JSON.
+// An `id` is a session's. Input, and each batch of output, is base64.
 
 export interface Size {
   cols: number;
@@ -27,13 +28,13 @@ export interface PageView {
 
 export type ToPage =
   | { kind: 'open'; id: string; past: Past }
-  | { kind: 'output'; id: string; data: string }
+  | { kind: 'output'; id: string; batches: string[] }
   | { kind: 'paste'; id: string; text: string }
   | { kind: 'close'; id: string }
   | { kind: 'view'; view: PageView };
 
 export type PaneEvent =
-  /** The oldest batch of output has been taken in. */
+  /** The oldest message of output has been taken in. */
   | { kind: 'drawn' }
   | { kind: 'snapshot'; snapshot: Snapshot }
   | { kind: 'input'; data: string }

@@ -2,7 +2,7 @@ import { setImmediate as nextTurn } from 'node:timers/promises';
 import { FakeClock } from '../../test/fakes/FakeClock';
 import { onFakeShells } from '../../test/terminal/onFakeShells';
 
-const textsSentTo = page => page.got('output').map(({ data }) => atob(data));
+const textsSentTo = page => page.got('output').map(({ batches }) => batches.map(atob).join(''));
 
 async function afterPrinting(...batches) {
   const world = await onFakeShells({ clock: new FakeClock() });
@@ -12,11 +12,14 @@ async function afterPrinting(...batches) {
   return { ...world, id };
 }
 
-async function draw({ page, platform, id }, { batches, everyMs }) {
-  for (let drawn = 0; drawn < batches; drawn++) {
+/** Plays a page that takes `batchMs` over each batch. Gives the messages that it has yet to draw. */
+async function draw({ page, platform, id }, { messages, batchMs }) {
+  for (let drawn = 0; drawn < Math.min(messages, textsSentTo(page).length); drawn++) {
+    await platform.clock.advance(batchMs * textsSentTo(page)[drawn].length);
     page.say({ kind: 'drawn', id });
-    await platform.clock.advance(everyMs);
+    await nextTurn();
   }
+  return textsSentTo(page).slice(messages);
 }
 
 test('reading stops while two batches wait for a page that has drawn nothing', async () => {
@@ -27,15 +30,33 @@ test('reading stops while two batches wait for a page that has drawn nothing', a
 });
 
 test.each([
-  { everyMs: 200, ahead: 2 },
-  { everyMs: 20, ahead: 5 },
-  { everyMs: 1, ahead: 16 },
-])('a page that draws a batch in $everyMs ms is kept $ahead ahead', async ({ everyMs, ahead }) => {
-  const world = await afterPrinting(...'y'.repeat(100));
+  { batchMs: 200, ahead: 2 },
+  { batchMs: 20, ahead: 6 },
+  { batchMs: 1, ahead: 48 },
+])('a page that draws a batch in $batchMs ms is read $ahead ahead', async ({ batchMs, ahead }) => {
+  const world = await afterPrinting(...'y'.repeat(1000));
 
-  await draw(world, { batches: 30, everyMs });
+  await draw(world, { messages: 30, batchMs });
 
-  expect(textsSentTo(world.page)).toHaveLength(30 + ahead);
+  const drawn = textsSentTo(world.page).slice(0, 30).join('').length;
+  expect(world.server.last.unread).toHaveLength(1000 - drawn - ahead);
+});
+
+test('a fast page gets a flood in messages of 16 batches', async () => {
+  const world = await afterPrinting(...'y'.repeat(1000));
+
+  const [next] = await draw(world, { messages: 30, batchMs: 1 });
+
+  expect(next).toHaveLength(16);
+});
+
+test('a flood arrives in order, down to a last message that is not full', async () => {
+  const text = `${'0123456789'.repeat(30)}end`;
+  const world = await afterPrinting(...text);
+
+  await draw(world, { messages: Infinity, batchMs: 1 });
+
+  expect(textsSentTo(world.page).join('')).toBe(text);
 });
 
 test('a new page replays what was drawn, and is sent the rest as new', async () => {

@@ -5,8 +5,10 @@ import type { PageChannel } from './PageChannel';
 /** The page is given about this much work. Less would leave it idle; more would delay a Ctrl-C. */
 const WORK_AHEAD_MS = 100;
 /** A batch is up to 32 KB. */
-const MIN_BATCHES_IN_FLIGHT = 2;
-const MAX_BATCHES_IN_FLIGHT = 16;
+const MIN_BATCHES_AHEAD = 2;
+const MAX_BATCHES_AHEAD = 48;
+/** One message is being drawn, one is on its way and one is being gathered. */
+const MESSAGES_AHEAD = 3;
 
 /**
  * A session's output on its way to the page, in base64 that is never decoded here.
@@ -15,7 +17,8 @@ const MAX_BATCHES_IN_FLIGHT = 16;
 export class Output {
   private snapshot: Snapshot | undefined = undefined;
   private drawn: string[] = [];
-  private readonly inFlight: string[] = [];
+  private readonly inFlight: string[][] = [];
+  private gathered: string[] = [];
   private lastDrawnAt: number[] = [];
   private onRoom: (() => void) | undefined = undefined;
 
@@ -30,24 +33,27 @@ export class Output {
     const { id, page } = this;
     const snapshot = this.snapshot ?? { size, screen: '' };
     page.post({ kind: 'open', id, past: { ...snapshot, output: this.drawn } });
-    for (const data of this.inFlight) page.post({ kind: 'output', id, data });
+    for (const batches of this.inFlight) page.post({ kind: 'output', id, batches });
   }
 
   /** Waits while the page is behind. */
   async room(): Promise<void> {
-    while (this.inFlight.length >= this.batchesAllowed()) {
+    while (this.inFlight.flat().length + this.gathered.length >= this.batchesAllowed()) {
       await new Promise<void>(resolve => (this.onRoom = resolve));
     }
   }
 
   send(data: string): void {
-    this.inFlight.push(data);
-    this.page.post({ kind: 'output', id: this.id, data });
+    this.gathered.push(data);
+    this.postIfDue();
   }
 
   markDrawn(): void {
-    this.drawn.push(...this.inFlight.splice(0, 1));
-    this.lastDrawnAt = [...this.lastDrawnAt, this.clock.uptimeMs()].slice(-MAX_BATCHES_IN_FLIGHT);
+    const batches = this.inFlight.shift() ?? [];
+    const now = this.clock.uptimeMs();
+    this.drawn.push(...batches);
+    this.lastDrawnAt = [...this.lastDrawnAt, ...batches.map(() => now)].slice(-MAX_BATCHES_AHEAD);
+    this.postIfDue();
     this.onRoom?.();
   }
 
@@ -60,8 +66,18 @@ export class Output {
     this.page.post({ kind: 'close', id: this.id });
   }
 
+  /** Each message costs the page a repaint, so a busy page gets few large ones. */
+  private postIfDue(): void {
+    const batches = this.gathered;
+    const wanted = this.inFlight.length === 0 ? 1 : this.batchesAllowed() / MESSAGES_AHEAD;
+    if (batches.length < wanted) return;
+    this.gathered = [];
+    this.inFlight.push(batches);
+    this.page.post({ kind: 'output', id: this.id, batches });
+  }
+
   private batchesAllowed(): number {
     const since = this.clock.uptimeMs() - WORK_AHEAD_MS;
-    return Math.max(this.lastDrawnAt.filter(time => time > since).length, MIN_BATCHES_IN_FLIGHT);
+    return Math.max(this.lastDrawnAt.filter(time => time > since).length, MIN_BATCHES_AHEAD);
   }
 }

@@ -46,7 +46,7 @@ class PlayedApp {
   /** Sends text or bytes as one batch, and waits until they are painted. */
   async print(content, id = 'a') {
     const drawnBefore = (await this.heard('drawn')).length;
-    await this.post({ kind: 'output', id, data: base64(content) });
+    await this.post({ kind: 'output', id, batches: [base64(content)] });
     await this.waitFor('drawn', drawnBefore + 1);
     await this.page.tab.evaluate('new Promise(requestAnimationFrame)');
   }

@@ -37,7 +37,7 @@ test('a synchronised redraw keeps the old frame until its end mark', async () =>
   await page.tab.clock.install();
   await page.tab.clock.pauseAt(Date.now() + 60_000);
   const topRowAfter = async text => {
-    await app.post({ kind: 'output', id: 'a', data: base64(text) });
+    await app.post({ kind: 'output', id: 'a', batches: [base64(text)] });
     await page.tab.clock.runFor(300);
     return (await page.rows())[0];
   };
