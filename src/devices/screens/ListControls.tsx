@@ -25,6 +25,8 @@ export const ListControls = observer(function ListControls({ devices }: { device
   const { navigation } = useScreen();
   const { isNarrow } = useRoom();
   const csvExport = useCsvExport(() => list.exportCsv());
+  // On a small phone, a typed address needs the room that Activity takes.
+  const isSearching = list.query !== '';
   return (
     <View style={styles.controls}>
       <View style={styles.line}>
@@ -36,12 +38,14 @@ export const ListControls = observer(function ListControls({ devices }: { device
             onChangeText={query => list.setQuery(query)}
           />
         </View>
-        <Tile
-          compact
-          label="Activity"
-          icon={Logs}
-          onPress={() => navigation.open('Activity', {})}
-        />
+        {!isSearching && (
+          <Tile
+            compact
+            label="Activity"
+            icon={Logs}
+            onPress={() => navigation.open('Activity', {})}
+          />
+        )}
         <Tile compact label="Export CSV" icon={Share} onPress={csvExport.start} />
       </View>
       {csvExport.failureNotice}

@@ -11,7 +11,6 @@ import { Notice } from '../../ui/Notice';
 import { Screen } from '../../ui/Screen';
 import { useScreen } from '../../ui/ScreenContext';
 import { ScreenFrame } from '../../ui/ScreenFrame';
-import { Text } from '../../ui/Text';
 import type { Logins } from '../createLogins';
 import type { Installed } from '../installKey';
 import type { Login } from '../Login';
@@ -50,7 +49,7 @@ export const InstallKeyScreen = observer(function InstallKeyScreen(props: Props)
     );
   }
 
-  const address = host && <Text variant="monoSmall">{hostAddress(host)}</Text>;
+  const address = host && hostAddress(host);
   if (result?.kind === 'installed') {
     return (
       <Screen footer={<Button kind="primary" label="Done" onPress={() => navigation.close()} />}>
@@ -59,9 +58,8 @@ export const InstallKeyScreen = observer(function InstallKeyScreen(props: Props)
           icon={KeyRound}
           title="The key works."
           detail="This host logs in with it from now on. No password is saved for it."
-        >
-          {address}
-        </LampPanel>
+          subject={address}
+        />
       </Screen>
     );
   }
@@ -84,9 +82,8 @@ export const InstallKeyScreen = observer(function InstallKeyScreen(props: Props)
         icon={KeyRound}
         title="Log in without a password"
         detail="Lanterm logs in once more with your password, adds the key and tries it. The host changes over only if the key works."
-      >
-        {address}
-      </LampPanel>
+        subject={address}
+      />
       <KeyChoice hosts={hosts} keyId={keyId} onChoose={setKeyId} />
     </Screen>
   );

@@ -5,6 +5,7 @@ import type { Hosts } from '../../hosts/createHosts';
 import { HostsScreen } from '../../hosts/screens/HostsScreen';
 import type { TerminalView } from '../../platform/TerminalView';
 import { useScreen } from '../../ui/ScreenContext';
+import { AlwaysNight } from '../../ui/theme';
 import type { Terminal } from '../createTerminal';
 import { OpenSessions } from './OpenSessions';
 import { SessionLimitScreen } from './SessionLimitScreen';
@@ -26,19 +27,23 @@ export const HostsTab = observer(function HostsTab({ hosts, terminal, TerminalVi
   const { sessions } = terminal;
   const { waitingHost } = sessions;
   const inTerminal = sessions.shown !== undefined;
+  // Both take Android's back button, so neither may be left open behind another tab.
+  const isFullScreen = inTerminal || waitingHost !== undefined;
 
   useBackButton(inTerminal, () => sessions.hide());
   useEffect(() => {
-    if (!inTerminal) return;
+    if (!isFullScreen) return;
     navigation.setFullScreen(true);
     return () => navigation.setFullScreen(false);
-  }, [inTerminal, navigation]);
+  }, [isFullScreen, navigation]);
 
   return (
     <View style={styles.frame}>
       <Layer shown={!inTerminal}>
         {waitingHost ? (
-          <SessionLimitScreen sessions={sessions} host={waitingHost} />
+          <AlwaysNight value>
+            <SessionLimitScreen sessions={sessions} host={waitingHost} />
+          </AlwaysNight>
         ) : (
           <HostsScreen
             hosts={hosts}
