@@ -2,28 +2,33 @@ interface Writer {
   write(batches: string[], onDrawn: () => void): void;
 }
 
+interface Message {
+  writer: Writer;
+  batches: string[];
+}
+
 /** xterm.js needs one frame to notice that it is in view, and one more to paint. */
 const SWITCH_PAUSE_MS = 50;
 
 /**
- * Shares the page between sessions. The hidden ones take in one message at a time between them,
- * so however many of them are flooded, the session in front waits for one message at most.
+ * Lets the page take in one message at a time, so that a key or a switch waits for one at most.
+ * The session in front has every other turn, however many hidden ones are flooded.
  */
 export class OutputQueue {
-  private waiting: { writer: Writer; batches: string[] }[] = [];
-  private readonly writing = new Set<Writer>();
+  private waiting: Message[] = [];
+  private busyWith: Message | undefined;
   private front: Writer | undefined;
+  private frontIsNext = true;
   private paused = false;
 
   add(writer: Writer, batches: string[]): void {
     this.waiting.push({ writer, batches });
-    this.startWrites();
+    this.writeNext();
   }
 
   putInFront(writer: Writer | undefined): void {
-    if (writer === this.front) return;
+    if (writer !== this.front && this.busyWith) this.pauseForPainting();
     this.front = writer;
-    if (this.writing.size > 0) this.pauseForPainting();
   }
 
   drop(writer: Writer): void {
@@ -35,26 +40,23 @@ export class OutputQueue {
     this.paused = true;
     setTimeout(() => {
       this.paused = false;
-      this.startWrites();
+      this.writeNext();
     }, SWITCH_PAUSE_MS);
   }
 
-  private startWrites(): void {
-    const next = this.waiting.find(({ writer }) => this.hasTurn(writer));
-    if (!next || this.paused) return;
+  private writeNext(): void {
+    if (this.busyWith || this.paused) return;
+    const inTurn = this.waiting.find(({ writer }) => (writer === this.front) === this.frontIsNext);
+    const next = inTurn ?? this.waiting[0];
+    if (!next) return;
     this.waiting = this.waiting.filter(message => message !== next);
-    this.writing.add(next.writer);
+    this.busyWith = next;
+    this.frontIsNext = next.writer !== this.front;
     next.writer.write(next.batches, () => this.finish(next.writer));
-    this.startWrites();
-  }
-
-  private hasTurn(writer: Writer): boolean {
-    if (writer === this.front) return !this.writing.has(writer);
-    return [...this.writing].every(other => other === this.front);
   }
 
   private finish(writer: Writer): void {
-    this.writing.delete(writer);
-    this.startWrites();
+    if (this.busyWith?.writer === writer) this.busyWith = undefined;
+    this.writeNext();
   }
 }

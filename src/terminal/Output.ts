@@ -3,7 +3,7 @@ import type { Clock } from '../platform/Clock';
 import type { PageChannel } from './PageChannel';
 
 /** The page is given about this much work. Less would leave it idle; more would delay a Ctrl-C. */
-const WORK_AHEAD_MS = 100;
+const WORK_AHEAD_MS = 150;
 /** A batch is up to 32 KB. */
 const MIN_BATCHES_AHEAD = 2;
 const MAX_BATCHES_AHEAD = 48;
@@ -24,7 +24,7 @@ export class Output {
 
   constructor(
     private readonly id: string,
-    private readonly page: Pick<PageChannel, 'post'>,
+    private readonly page: Pick<PageChannel, 'post' | 'lastOutputId'>,
     private readonly clock: Pick<Clock, 'uptimeMs'>,
   ) {}
 
@@ -66,10 +66,14 @@ export class Output {
     this.page.post({ kind: 'close', id: this.id });
   }
 
-  /** Each message costs the page a repaint, so a busy page gets few large ones. */
+  /**
+   * Each message costs the page a repaint, so a session that keeps it busy sends few large ones.
+   * Sessions that take turns send small ones, since a switch has to wait for the one being drawn.
+   */
   private postIfDue(): void {
     const batches = this.gathered;
-    const wanted = this.inFlight.length === 0 ? 1 : this.batchesAllowed() / MESSAGES_AHEAD;
+    const keepsPageBusy = this.inFlight.length > 0 && this.page.lastOutputId === this.id;
+    const wanted = keepsPageBusy ? this.batchesAllowed() / MESSAGES_AHEAD : 1;
     if (batches.length < wanted) return;
     this.gathered = [];
     this.inFlight.push(batches);

@@ -7,6 +7,8 @@ import type { TerminalViewHandle } from '../platform/TerminalView';
 export class PageChannel {
   /** Goes up whenever the view has to be mounted anew. */
   generation = 0;
+  /** The session that last sent output. */
+  lastOutputId: string | undefined = undefined;
   private view: TerminalViewHandle | undefined = undefined;
   private ready = false;
 
@@ -32,6 +34,7 @@ export class PageChannel {
   }
 
   post(message: ToPage): void {
+    if (message.kind === 'output') this.lastOutputId = message.id;
     if (this.ready) this.view?.post(JSON.stringify(message));
   }
 

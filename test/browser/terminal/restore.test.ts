@@ -1,3 +1,4 @@
+import { waitUntil } from '../../lan/harness/waitUntil';
 import { base64, openPageAlone } from '../../terminal/pageAlone';
 
 const PADDING = '\0'.repeat(64 * 1024);
@@ -49,4 +50,15 @@ test('a copy in replayed output is not offered again', async () => {
   const { app } = await openPageAlone({ past: { output: [base64('\x1b]52;c;aGk=\x07')] } });
 
   expect(await app.heard('copyOffered')).toEqual([]);
+});
+
+test('history is left out of snapshots until a flood has ended', async () => {
+  const { app } = await openPageAlone();
+
+  await app.print('a line of the flood\r\n'.repeat(60_000));
+
+  const lineCounts = async () =>
+    (await app.heard('snapshot')).map(({ snapshot }) => snapshot.screen.split('\r\n').length);
+  await waitUntil('a snapshot holds history', async () => (await lineCounts()).at(-1) > 1000);
+  expect((await lineCounts()).at(-2)).toBeLessThan(100);
 });
