@@ -1,6 +1,6 @@
 import type { Host } from '../hosts/Host';
 import type { Dialogue, LoginStep } from './Dialogue';
-import type { LoggedIn, NoLogin } from './LoginResult';
+import type { LoggedIn, LoginFailure, NoLogin } from './LoginResult';
 import type { Question } from './Question';
 
 /** A login under way, as its owner and its screen see it. Its state is observable. */
@@ -26,9 +26,10 @@ export class Login<Success = LoggedIn> {
     return this.dialogue.question;
   }
 
-  /** Its result is there, or is about to be. */
-  get isOver(): boolean {
-    return this.dialogue.ending !== undefined;
+  /** What has cut the login short, such as an edit of its host. It is known before `result` is. */
+  get interruption(): LoginFailure | undefined {
+    const result = this.dialogue.ending?.result;
+    return result?.kind === 'failed' ? result : undefined;
   }
 
   /** Does nothing once there is a result. */

@@ -73,13 +73,8 @@ export class Session {
   }
 
   reconnect(): void {
-    const { state } = this;
-    // “Save and connect” ends a login under way, and gets here before that login's result.
-    if (state.kind === 'connecting' && state.login.isOver) {
-      void state.login.result.then(() => this.logInAgain());
-    } else {
-      this.logInAgain();
-    }
+    const ended = this.ended ?? this.login?.interruption;
+    if (ended) this.become(this.logIn(() => this.become(ended)));
   }
 
   write(data: string): void {
@@ -111,19 +106,19 @@ export class Session {
     this.output.closeInPage();
   }
 
-  private logInAgain(): void {
-    const { ended } = this;
-    if (ended && !this.closed) this.become(this.logIn(() => this.become(ended)));
+  private get login(): Login | undefined {
+    return this.state.kind === 'connecting' ? this.state.login : undefined;
   }
 
   private logIn(onCancelled: () => void): SessionState {
     const login = this.deps.logins.start(this.hostId);
     void login.result.then(result => {
+      const isWanted = !this.closed && this.login === login;
+      if (!isWanted) return result.kind === 'loggedIn' ? result.connection.close() : undefined;
       if (result.kind === 'cancelled') return onCancelled();
       this.showBanner(login.banner);
       if (result.kind === 'failed') return this.become(result);
       const { connection } = result;
-      if (this.closed) return connection.close();
       const command = login.host?.startCommand;
       return this.runShell(command ? withStartCommand(connection, command) : connection);
     });

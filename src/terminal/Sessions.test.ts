@@ -133,3 +133,19 @@ test('a host that is edited during its login is connected at its new address', a
   expect(connect).toHaveBeenLastCalledWith(expect.objectContaining({ ip: '192.0.2.99' }));
   expect(sessions.all.map(session => session.isLive)).toEqual([true]);
 });
+
+test('correcting a password during its login and connecting again takes one unlock', async () => {
+  const { app, platform, sessions, server, hostId } = await onFakeShells();
+  jest.spyOn(server, 'sshConnect').mockReturnValueOnce(new Promise(() => undefined));
+  sessions.connect(hostId);
+  await nextTurn();
+  platform.secrets.prompts = [];
+
+  await app.hosts.vault.withOneUnlock(async () => {
+    await editHost(app, hostId, { password: 'right' });
+    sessions.connect(hostId);
+  });
+  await when(() => sessions.shown.isLive);
+
+  expect(platform.secrets.prompts).toEqual(['Save nas']);
+});
