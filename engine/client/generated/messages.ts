@@ -142,11 +142,7 @@ export type AuthPrompt = { text: string, echo: boolean, };
 
 export type AuthResult = { "kind": "success" } | { "kind": "failure", remainingMethods: Array<AuthMethod>, partialSuccess: boolean, } | { "kind": "prompts", name: string, instructions: string, prompts: Array<AuthPrompt>, };
 
-export type ShellOptions = { cols: number, rows: number,
-/**
- * Runs in the terminal in place of the login shell.
- */
-command?: string, };
+export type ShellOptions = { cols: number, rows: number, };
 
 export type SshRead = { "kind": "data", data: string, } | { "kind": "end", reason: ShellEnd, };
 

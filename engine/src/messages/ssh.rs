@@ -118,8 +118,6 @@ pub enum AuthResult {
 pub struct ShellOptions {
     pub cols: u32,
     pub rows: u32,
-    /// Runs in the terminal in place of the login shell.
-    pub command: Option<String>,
 }
 
 #[derive(Serialize)]

@@ -32,20 +32,13 @@ struct Output {
 
 impl Shell {
     pub async fn open(channel: Channel<Msg>, options: ShellOptions) -> Result<Self> {
-        let ShellOptions {
-            cols,
-            rows,
-            command,
-        } = options;
+        let ShellOptions { cols, rows } = options;
         let (channel, input) = channel.split();
         // Both requests leave before either is answered, which saves a round trip.
         input
             .request_pty(true, TERMINAL, cols, rows, 0, 0, MODES)
             .await?;
-        match command {
-            Some(command) => input.exec(true, command).await?,
-            None => input.request_shell(true).await?,
-        }
+        input.request_shell(true).await?;
         let mut output = Output {
             channel,
             unread: BytesMut::new(),
