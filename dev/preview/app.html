@@ -14,6 +14,10 @@
       display: flex;
       flex-direction: column;
     }
+    /* A phone's multiline field grows with its text. */
+    textarea {
+      field-sizing: content;
+    }
     dialog {
       width: 240px;
       border: 0;

@@ -9,7 +9,7 @@ import {
 import { AccessibilityInfo, StyleSheet } from 'react-native';
 import { WebView } from 'react-native-webview';
 import type { TerminalViewProps } from '../platform/TerminalView';
-import { DARK } from '../ui/theme';
+import { DARK } from '../ui/colors';
 
 // An address outside this list would open in the browser unasked. Inside it, we can refuse it.
 const EVERY_ORIGIN = ['*'];

@@ -1,6 +1,6 @@
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactElement } from 'react';
-import { ActivityIndicator, StyleSheet, type ViewProps } from 'react-native';
+import { ActivityIndicator, StyleSheet } from 'react-native';
 import { Icon } from './Icon';
 import { Tappable } from './Tappable';
 import { Text } from './Text';
@@ -16,16 +16,15 @@ const KINDS = {
 
 interface Props {
   label: string;
-  onPress(): void;
+  onPress(): unknown;
   kind?: keyof typeof KINDS;
   icon?: LucideIcon;
   busy?: boolean;
   disabled?: boolean;
-  style?: ViewProps['style'];
 }
 
 export function Button(props: Props): ReactElement {
-  const { label, onPress, kind = 'secondary', icon, busy, disabled, style } = props;
+  const { label, onPress, kind = 'secondary', icon, busy, disabled } = props;
   const colors = useColors();
   const { fill, edge, tone } = KINDS[kind];
   const paint = fill && {
@@ -39,7 +38,7 @@ export function Button(props: Props): ReactElement {
       onPress={onPress}
       aria-busy={busy}
       disabled={disabled || busy}
-      style={[styles.button, paint, style]}
+      style={[styles.button, paint]}
     >
       {busy && <ActivityIndicator color={colors[tone]} />}
       {icon && !busy && <Icon icon={icon} tone={tone} />}

@@ -8,7 +8,7 @@ import type { Tone } from './theme';
 interface Props {
   label: string;
   icon: LucideIcon;
-  onPress(): void;
+  onPress(): unknown;
   tone?: Tone;
   disabled?: boolean;
 }

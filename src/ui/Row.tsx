@@ -14,7 +14,7 @@ interface Props extends AccessibilityProps {
   leading?: ReactNode;
   /** A row that can be pressed ends in a chevron, unless this is given. */
   trailing?: ReactNode;
-  onPress?(): void;
+  onPress?(): unknown;
   disabled?: boolean;
 }
 

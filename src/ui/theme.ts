@@ -2,8 +2,6 @@ import { createContext, useContext } from 'react';
 import { Platform, useColorScheme, type TextStyle, type ViewStyle } from 'react-native';
 import { DARK, LIGHT, type Colors } from './colors';
 
-export { DARK, LIGHT, type Colors };
-
 /** The colours that text and icons take. */
 export type Tone = 'text' | 'muted' | 'accent' | 'good' | 'danger' | 'onFlame';
 

@@ -11,7 +11,7 @@ interface Props {
   icon: LucideIcon;
   /** Without a card of its own, to stand beside a field. */
   compact?: boolean;
-  onPress(): void;
+  onPress(): unknown;
 }
 
 /** A button with its icon above its label. */

@@ -1,7 +1,7 @@
 import { Platform } from 'react-native';
 import type { Color, Options, OptionsTopBarButton } from 'react-native-navigation';
 import { CLOSE_ICON, SETTINGS_ICON } from '../../ui/bars';
-import { DARK, LIGHT, type Colors } from '../../ui/theme';
+import { DARK, LIGHT, type Colors } from '../../ui/colors';
 
 function themed(name: keyof Colors): Color {
   return { light: LIGHT[name], dark: DARK[name] };

@@ -2,7 +2,6 @@ import ClipboardPaste from 'lucide-react-native/icons/clipboard-paste';
 import Search from 'lucide-react-native/icons/search';
 import { observer } from 'mobx-react-lite';
 import { useLayoutEffect, useState } from 'react';
-import { StyleSheet } from 'react-native';
 import { Button } from '../../ui/Button';
 import { EmptyState } from '../../ui/EmptyState';
 import { Field } from '../../ui/Field';
@@ -62,7 +61,6 @@ const CodeForm = observer(function CodeForm({ restore }: { restore: RestoreStore
         autoFocus
         mono
         multiline
-        style={styles.twoLines}
         trailing={<IconButton icon={ClipboardPaste} label="Paste" onPress={paste} />}
       />
       {state.kind === 'typedCodeFailed' && <ProblemNotice problem={state.problem} />}
@@ -72,8 +70,4 @@ const CodeForm = observer(function CodeForm({ restore }: { restore: RestoreStore
       </Text>
     </Screen>
   );
-});
-
-const styles = StyleSheet.create({
-  twoLines: { minHeight: 64, textAlignVertical: 'top' },
 });
