@@ -1,4 +1,5 @@
 import pLimit from 'p-limit';
+import { BurstTimer } from './BurstTimer';
 import type { Run } from './Run';
 
 export const QUICK_PORTS = [22, 80, 443, 445, 548, 554, 8080, 62078, 1883, 8009];
@@ -17,8 +18,7 @@ export const ECHO_TIMEOUTS_MS = [QUICK_ECHO_MS, 500, 1500];
 export const MDNS_LISTEN_MS = 2000;
 
 // Each new address costs a broadcast, and Wi-Fi drops long bursts of those.
-const BURST_SIZE = 32;
-const BURST_GAP_MS = 10;
+const BURST = { size: 32, gapMs: 10 };
 
 // Android's neighbour table has 1,024 entries, and an empty address keeps one for three seconds.
 // That is less than two turns of echoes, so at most twice this many entries are in use.
@@ -31,8 +31,11 @@ export async function startPaced<Target>(
   task: (target: Target) => Promise<void>,
 ): Promise<void> {
   const limit = pLimit(ADDRESSES_AT_ONCE);
-  for (const [index, target] of targets.entries()) {
-    if (index > 0 && index % BURST_SIZE === 0) await run.sleep(BURST_GAP_MS);
+  const timer = new BurstTimer(run, BURST);
+  let leftInBurst = BURST.size;
+  for (const target of targets) {
+    if (leftInBurst <= 0) leftInBurst = await timer.next();
+    leftInBurst -= 1;
     run.waitFor(limit(task, target));
   }
 }

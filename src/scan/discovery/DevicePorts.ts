@@ -7,6 +7,8 @@ import type { PortFinding } from './Finding';
 const TRIES = 2;
 // With a tenth of the packets lost, two tries would miss one open port in a hundred.
 const TRIES_IF_LOSSY = 4;
+// Most devices answer at the start, and thousands of probes would keep their rows waiting.
+const EXTRA_PORTS_FROM_MS = 250;
 
 interface Listeners {
   /** Called as soon as the port has accepted. */
@@ -20,6 +22,7 @@ export class DevicePorts {
   private readonly limit = pLimit(HOSTS_AT_ONCE);
   private readonly lossyDevices = new Set<string>();
   private readonly extraPorts: number[];
+  private readonly extraPortsDue: Promise<void>;
 
   constructor(
     private readonly run: Run,
@@ -27,10 +30,12 @@ export class DevicePorts {
     private readonly listeners: Listeners,
   ) {
     this.extraPorts = extraPorts.filter(port => !QUICK_PORTS.includes(port));
+    this.extraPortsDue = run.sleep(EXTRA_PORTS_FROM_MS);
   }
 
   tryExtraPorts(ip: string): void {
-    const turn = this.limit(() => {
+    const turn = this.limit(async () => {
+      await this.extraPortsDue;
       const tries = this.extraPorts.map(port => this.tryPort(ip, port));
       this.settle(ip, tries);
       return Promise.all(tries);

@@ -1,4 +1,5 @@
 import { fakeLan, hostsInARow, linkAt } from '../../../test/scan/fakeLan';
+import { frameClock } from '../../../test/scan/frameClock';
 import { openPortsOf } from '../../../test/scan/recordScans';
 import { QUICK_PORTS } from '../sweep';
 
@@ -144,6 +145,33 @@ describe('pace', () => {
     await lan.discover();
 
     expect(lan.sent({ ip: HOST, port: 22 })[0].atMs).toBe(400);
+  });
+
+  test('a reply to the first echo counts as quick even if the engine read it late', async () => {
+    const lan = fakeLan({ [HOST]: {} });
+    const { icmpPing } = lan.network;
+    lan.network.icmpPing = async (ip, ms) => (ip === HOST ? { rttMs: 75 } : icmpPing(ip, ms));
+
+    const { listedAtMs } = await lan.discover();
+
+    expect(listedAtMs[HOST]).toBeLessThan(400);
+  });
+
+  test('timers that fire only once a frame let a whole frame of echoes leave', async () => {
+    const lan = fakeLan();
+    lan.deps.clock = frameClock(lan.clock);
+
+    await lan.discover();
+
+    expect(lan.sent({ kind: 'echo', atMs: 16 })).toHaveLength(52);
+  });
+
+  test('extra ports wait until the first devices have been listed', async () => {
+    const lan = fakeLan({ [HOST]: {} });
+
+    const { listedAtMs } = await lan.discover();
+
+    expect(lan.sent({ ip: HOST, port: 631 })[0].atMs).toBeGreaterThan(listedAtMs[HOST]);
   });
 
   test('an address that answers ARP but not ping has the next turn', async () => {

@@ -113,7 +113,8 @@ class Discovery {
     for (const timeoutMs of ECHO_TIMEOUTS_MS) {
       const { rttMs, hasLeft } = await sendEcho(this.run, ip, timeoutMs);
       const answer = rttMs === undefined ? undefined : ECHO_ANSWER;
-      const wasQuick = (rttMs ?? timeoutMs) <= QUICK_ECHO_MS;
+      // A busy engine reads a reply late, and then reports more than the time-out.
+      const wasQuick = Math.min(rttMs ?? timeoutMs, timeoutMs) <= QUICK_ECHO_MS;
       if (wasQuick) this.ghosts.record(ip, 'quickEcho', answer);
       if (answer || !wasQuick) this.ghosts.record(ip, 'echo', answer);
       if (answer) return;

@@ -57,8 +57,8 @@ test('a host answers at its link-local address', async () => {
   expect(await answersPing(`${host.linkLocal}%lab0`)).toBe(true);
 });
 
-test('a lossy host loses about its share of packets', async () => {
-  await lan.addHost({ ip, lossPercent: 10 });
+test.each(['lossPercent', 'replyLossPercent'])('%s loses about that share', async trait => {
+  await lan.addHost({ ip, [trait]: 10 });
 
   const report = await run('ping', '-q', '-c2000', '-i0.001', ip);
 
