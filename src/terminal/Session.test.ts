@@ -1,6 +1,9 @@
 import { setImmediate as nextTurn } from 'node:timers/promises';
+import { addHost } from '../../test/addHost';
 import { FakeClock } from '../../test/fakes/FakeClock';
 import { MOBILE_DATA } from '../../test/fakes/FakeNetworkStatus';
+import { scriptedLogin } from '../../test/login/scriptedLogin';
+import { SILENCE } from '../../test/login/ScriptedServer';
 import { onFakeShells } from '../../test/terminal/onFakeShells';
 
 const PHONE_SIZE = { cols: 47, rows: 21 };
@@ -106,4 +109,53 @@ describe('the check that a server is still there', () => {
 
     expect(await stateAfter(leaveMeanwhile, { answered: false })).toBe('connected');
   });
+});
+
+describe('a session that has dropped', () => {
+  async function dropped() {
+    const world = await onFakeShells();
+    const session = await world.open();
+    world.server.last.end();
+    await nextTurn();
+    return { ...world, session };
+  }
+
+  test('sends no input, neither now nor after Reconnect', async () => {
+    const { page, server, session } = await dropped();
+
+    page.say({ kind: 'input', id: session.id, data: btoa('reboot\r') });
+    session.reconnect();
+    await nextTurn();
+
+    expect(server.connections.map(connection => connection.written)).toEqual([[], []]);
+  });
+
+  test('still offers Reconnect after a cancelled unlock', async () => {
+    const { platform, session } = await dropped();
+    platform.secrets.userUnlocks = false;
+
+    session.reconnect();
+    await nextTurn();
+
+    expect(session.state.kind).toBe('disconnected');
+  });
+
+  test('is left alone when another host is connected', async () => {
+    const { app, session, sessions } = await dropped();
+
+    sessions.connect(await addHost(app));
+
+    expect(sessions.shown).not.toBe(session);
+  });
+});
+
+test('closing a session ends its login at once', async () => {
+  const { app, hostId, server } = await scriptedLogin([SILENCE]);
+  const { sessions } = app.terminal;
+  sessions.connect(hostId);
+  await nextTurn();
+
+  sessions.close(sessions.shown);
+
+  expect(server).toMatchObject({ requests: ['none'], connectionsOpen: 0 });
 });

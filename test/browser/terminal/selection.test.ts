@@ -45,6 +45,19 @@ test('dragging a handle widens the selection', async () => {
   expect(await app.heard('copy')).toMatchObject([{ text: 'first line\nsecond\nthird' }]);
 });
 
+test('a finger that moves on after a long press widens the selection', async () => {
+  const { page, app } = await openPageAlone();
+  await app.print('\r\nfirst line\r\nsecond\r\nthird');
+  await page.finger.touch('touchStart', await page.startOf('first'));
+  await page.button('Copy').waitFor();
+
+  await page.finger.touch('touchMove', { ...(await page.startOf('second')), x: 300 });
+  await page.finger.touch('touchEnd');
+  await page.tap('Copy');
+
+  expect(await app.heard('copy')).toMatchObject([{ text: 'first line\nsecond' }]);
+});
+
 test('Select all takes the history too', async () => {
   const lines = Array.from({ length: 200 }, (_, number) => `line${number}`);
   const { page, app } = await longPressOn(lines.join('\r\n'), 'line190');

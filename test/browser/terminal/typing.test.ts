@@ -30,6 +30,28 @@ test('the keyboard is asked to correct nothing', async () => {
   expect(values).toEqual(['off', 'off', 'off', 'false']);
 });
 
+test('a correction that the system makes by itself is refused', async () => {
+  const { page } = await openPageAlone();
+
+  const allowed = await page.tab.evaluate(`document.activeElement.dispatchEvent(
+    new InputEvent('beforeinput', { inputType: 'insertReplacementText', cancelable: true }),
+  )`);
+
+  expect(allowed).toBe(false);
+});
+
+test.each([
+  ['a space', page => commit(page, ' ')],
+  ['a key of the bar', page => page.tap('Left')],
+])('after %s the keyboard has no word left to rewrite', async (_key, press) => {
+  const { page } = await openPageAlone();
+  await commit(page, 'ls');
+
+  await press(page);
+
+  expect(await page.tab.inputValue(':focus')).not.toContain('ls');
+});
+
 test('a letter acts while its word is still being composed', async () => {
   const { page, app } = await openPageAlone();
 
