@@ -20,7 +20,10 @@ test('no byte is lost either way while the server renews its keys', async () => 
   await page.tab.keyboard.type('typed meanwhile\n');
 
   await page.see('got typed meanwhile');
-  const output = post.mock.calls.map(([text]) => atob(JSON.parse(text).data ?? '')).join('');
+  const output = post.mock.calls
+    .flatMap(([text]) => JSON.parse(text).batches ?? [])
+    .map(atob)
+    .join('');
   expect(output.includes(lines(200_000, String).join('\r\n'))).toBe(true);
   expect(server.log().match(/NEWKEYS received/g).length).toBeGreaterThan(5);
 });
