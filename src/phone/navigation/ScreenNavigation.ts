@@ -12,6 +12,7 @@ const ANDROID_BACK_BUTTON = 'RNN.hardwareBackButton';
 export class ScreenNavigation implements Navigation {
   private mayLeave: (() => Promise<boolean>) | undefined = undefined;
   private opening = false;
+  private closed = false;
   private fullScreen: boolean | undefined = undefined;
 
   constructor(
@@ -33,6 +34,8 @@ export class ScreenNavigation implements Navigation {
   }
 
   close(): void {
+    if (this.closed) return;
+    this.closed = true;
     Keyboard.dismiss();
     if (this.isModal(this.name)) void Native.dismissModal(this.componentId);
     else void Native.pop(this.componentId);
