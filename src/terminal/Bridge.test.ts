@@ -77,3 +77,21 @@ test('a link that no app opens can be copied', async () => {
 
   expect(platform.clipboard.text).toBe(LINK.url);
 });
+
+test('the page is told when its session takes no more input', async () => {
+  const { page, server, open } = await onFakeShells();
+  await open();
+
+  server.last.end();
+  await nextTurn();
+
+  expect(page.got('view').at(-1).view.live).toBe(false);
+});
+
+test("a link's host cannot hide behind a user name", async () => {
+  const url = `https://bank.example:${'0'.repeat(400)}@other.example/a@b`;
+
+  const { platform } = await afterPageSays({ ...LINK, url });
+
+  expect(platform.dialogs.asked).toMatchObject([{ message: 'https://other.example/a@b' }]);
+});

@@ -149,3 +149,27 @@ test('correcting a password during its login and connecting again takes one unlo
 
   expect(platform.secrets.prompts).toEqual(['Save nas']);
 });
+
+test('a login that an edit has ended does not fail the one that follows it', async () => {
+  const { app, sessions, server, hostId } = await onFakeShells();
+  jest.spyOn(server, 'sshConnect').mockReturnValue(new Promise(() => undefined));
+  sessions.connect(hostId);
+  await nextTurn();
+
+  await editHost(app, hostId, { host: '192.0.2.99' });
+  sessions.connect(hostId);
+  await nextTurn();
+
+  expect(sessions.shown.state.kind).toBe('connecting');
+});
+
+test('giving up a login does not drop the user into another session', async () => {
+  const { platform, sessions, hostId, open } = await onFakeShells();
+  await open();
+  platform.secrets.userUnlocks = false;
+
+  sessions.connect(hostId);
+  await nextTurn();
+
+  expect(sessions.shown).toBeUndefined();
+});
