@@ -111,6 +111,8 @@ export class TouchSelection {
     handle.addEventListener('pointermove', ({ clientX, clientY, pointerId }) => {
       if (handle.hasPointerCapture(pointerId)) this.extendTo({ clientX, clientY: clientY - reach });
     });
+    // Chromium would take a quick drag for a fling, and the next tap for the end of it.
+    handle.addEventListener('touchmove', event => event.preventDefault());
     return handle;
   }
 
