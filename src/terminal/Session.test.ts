@@ -1,5 +1,7 @@
 import { setImmediate as nextTurn } from 'node:timers/promises';
 import { addHost } from '../../test/addHost';
+import { EngineError } from 'lanterm-engine/client/EngineError';
+import { when } from 'mobx';
 import { FakeClock } from '../../test/fakes/FakeClock';
 import { MOBILE_DATA } from '../../test/fakes/FakeNetworkStatus';
 import { scriptedLogin } from '../../test/login/scriptedLogin';
@@ -27,6 +29,16 @@ test('a size that arrives while the shell is opening reaches the server', async 
   await open();
 
   expect(server.last.sizes).toEqual([PHONE_SIZE]);
+});
+
+test('a link lost as the shell opens is not blamed on the account', async () => {
+  const { sessions, server, hostId } = await onFakeShells();
+  server.grantShell = () => Promise.reject(new EngineError('connectionLost'));
+
+  sessions.connect(hostId);
+  await when(() => sessions.shown.ended !== undefined);
+
+  expect(sessions.shown.ended.message).toBe('Connection lost.');
 });
 
 test('a server that gives no shell in ten seconds fails the session', async () => {

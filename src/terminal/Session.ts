@@ -139,7 +139,7 @@ export class Session {
     this.shell = shell;
     const { size } = this;
     const opened = await shell.open(size, this.deps.clock);
-    if (!opened) return this.become({ kind: 'failed', ...NO_SHELL });
+    if (!opened) return this.become(this.ended ?? { kind: 'failed', ...NO_SHELL });
     if (this.size !== size) shell.resize(this.size);
     this.become({ kind: 'connected' });
     await shell.pipeTo(this.output);

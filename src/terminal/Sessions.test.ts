@@ -18,6 +18,16 @@ test('sessions to one host have numbered titles', async () => {
   expect(sessions.all.map(session => session.title)).toEqual(['nas', 'nas (2)']);
 });
 
+test('a session whose host was deleted offers no second one', async () => {
+  const { app, sessions, open, hostId } = await onFakeShells();
+  await open();
+  const offeredBefore = sessions.mayOpenAnother;
+
+  await app.hosts.saved.remove(app.hosts.saved.find(hostId));
+
+  expect([offeredBefore, sessions.mayOpenAnother]).toEqual([true, false]);
+});
+
 test('a ninth session waits, and opens no connection', async () => {
   const { sessions, server, hostId } = await withEightOpen();
 

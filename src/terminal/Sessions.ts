@@ -37,6 +37,12 @@ export class Sessions {
     return this.all.filter(session => session.isLive).map(session => session.hostId);
   }
 
+  /** A session outlives its host, but a deleted host gets no further one. */
+  get mayOpenAnother(): boolean {
+    const { shown } = this;
+    return shown?.isLive === true && this.deps.hosts.saved.find(shown.hostId) !== undefined;
+  }
+
   find(id: string): Session | undefined {
     return this.all.find(session => session.id === id);
   }

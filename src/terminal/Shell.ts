@@ -1,5 +1,6 @@
 import type { ShellEnd, ShellOptions, SshConnection } from 'lanterm-engine/client/Engine';
 import type { Size } from '../../terminal-page/messages';
+import { isEngineError } from '../login/failures';
 import type { Clock } from '../platform/Clock';
 import type { Output } from './Output';
 
@@ -18,10 +19,13 @@ export class Shell {
     private readonly onEnd: (end: ShellEnd) => void,
   ) {}
 
-  /** Answers whether the server gave a shell in time. */
+  /** Answers whether the server gave a shell in time. A lost connection also calls `onEnd`. */
   async open(options: ShellOptions, clock: Clock): Promise<boolean> {
     const cancelTimeout = clock.after(OPEN_TIMEOUT_MS, () => this.close());
-    await this.connection.openShell(options).catch(() => this.close());
+    await this.connection.openShell(options).catch(error => {
+      if (isEngineError(error, 'connectionLost')) this.end({ kind: 'connectionLost' });
+      else this.close();
+    });
     cancelTimeout();
     return !this.closed;
   }

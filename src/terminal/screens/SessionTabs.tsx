@@ -33,7 +33,7 @@ export const SessionTabs = observer(function SessionTabs({ sessions, stacked }: 
     <IconButton
       label="New session on this host"
       icon={Plus}
-      disabled={!shown?.isLive}
+      disabled={!sessions.mayOpenAnother}
       onPress={() => shown && sessions.connect(shown.hostId)}
     />
   );
