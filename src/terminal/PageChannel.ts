@@ -16,6 +16,10 @@ export class PageChannel {
     makeObservable(this, { generation: observable, markGone: action });
   }
 
+  get isAttached(): boolean {
+    return this.view !== undefined;
+  }
+
   attach(view: TerminalViewHandle): Cancel {
     this.view = view;
     this.ready = false;

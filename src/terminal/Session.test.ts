@@ -10,6 +10,29 @@ import { onFakeShells } from '../../test/terminal/onFakeShells';
 
 const PHONE_SIZE = { cols: 47, rows: 21 };
 
+test('the shell opens at the size of a page that is slower than the login', async () => {
+  const { sessions, server, page, hostId } = await onFakeShells();
+  page.measures = false;
+  sessions.connect(hostId);
+  await nextTurn();
+
+  page.say({ kind: 'resized', id: sessions.shown.id, size: PHONE_SIZE });
+  await when(() => sessions.shown.isLive);
+
+  expect(server.last.options).toEqual(PHONE_SIZE);
+});
+
+test('a page that never tells its size does not keep the shell shut', async () => {
+  const clock = new FakeClock();
+  const { sessions, page, hostId } = await onFakeShells({ clock });
+  page.measures = false;
+
+  sessions.connect(hostId);
+  await clock.advance(3000);
+
+  expect(sessions.shown.isLive).toBe(true);
+});
+
 test('the server hears of a size once', async () => {
   const { server, page, open } = await onFakeShells();
   const { id } = await open();

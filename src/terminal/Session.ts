@@ -24,6 +24,8 @@ export interface SessionDependencies {
   onAbandoned(session: Session): void;
 }
 
+const MEASURE_LIMIT_MS = 3000;
+
 /** Keeps the last shell's lines, and undoes the modes that a program there left on. */
 const FRESH_START = encode(
   [
@@ -46,6 +48,8 @@ export class Session {
   offeredCopy: string | undefined = undefined;
   private shell: Shell | undefined = undefined;
   private closed = false;
+  private markMeasured: (() => void) | undefined = undefined;
+  private readonly measured = new Promise<void>(resolve => (this.markMeasured = resolve));
 
   constructor(
     readonly hostId: string,
@@ -82,6 +86,7 @@ export class Session {
   }
 
   resize(size: Size): void {
+    this.markMeasured?.();
     if (compareShallow(size, this.size)) return;
     this.size = size;
     if (this.isLive) this.shell?.resize(size);
@@ -137,12 +142,20 @@ export class Session {
       this.become({ kind: 'disconnected', ...explainEnd(end) }),
     );
     this.shell = shell;
+    if (this.deps.page.isAttached) await this.awaitSize();
     const { size } = this;
     const opened = await shell.open(size, this.deps.clock);
     if (!opened) return this.become(this.ended ?? { kind: 'failed', ...NO_SHELL });
     if (this.size !== size) shell.resize(this.size);
     this.become({ kind: 'connected' });
     await shell.pipeTo(this.output);
+  }
+
+  /** A login can be quicker than a new page, and a program that starts at 80 × 24 draws wrongly. */
+  private async awaitSize(): Promise<void> {
+    const cancelLimit = this.deps.clock.after(MEASURE_LIMIT_MS, () => this.markMeasured?.());
+    await this.measured;
+    cancelLimit();
   }
 
   private become(state: SessionState): void {

@@ -1,10 +1,11 @@
 import { setImmediate as nextTurn } from 'node:timers/promises';
 
-/** A terminal page that notes what it is sent, and says only what a test makes it say. */
+/** A terminal page that notes what it is sent, tells its size, and says what a test makes it say. */
 export class FakePage {
   /** Since it was last loaded. */
   messages = [];
   loads = 0;
+  measures = true;
   private view;
 
   async load(view) {
@@ -16,7 +17,11 @@ export class FakePage {
   }
 
   post(text) {
-    this.messages.push(JSON.parse(text));
+    const message = JSON.parse(text);
+    this.messages.push(message);
+    if (message.kind === 'open' && this.measures) {
+      queueMicrotask(() => this.say({ kind: 'resized', id: message.id, size: message.past.size }));
+    }
   }
 
   focus() {}
