@@ -2,6 +2,8 @@ const base = require('./test/jest.base');
 
 module.exports = {
   testTimeout: 60_000,
+  // Jest keeps some memory of every file, which adds up when one process runs them all.
+  workerIdleMemoryLimit: '1GB',
   projects: [
     {
       ...base,
