@@ -15,3 +15,7 @@ export class EngineError extends Error {
     super(message);
   }
 }
+
+export function isEngineError(error: unknown, ...kinds: ErrorKind[]): error is EngineError {
+  return error instanceof EngineError && kinds.includes(error.kind);
+}

@@ -1,13 +1,13 @@
 import { z } from 'zod';
 import { oneLine } from '../net/networkText';
 import { parsedBy } from '../net/parsedBy';
+import { SSH_PORT } from '../net/ports/portRoles';
 import { parsePort } from '../net/typedHost';
 import { parseTarget } from '../net/typedTarget';
 import { tidy } from '../net/typedText';
 import type { Host } from './Host';
 import type { SshKey } from './SshKey';
 
-const SSH_PORT = 22;
 const MAX_USERNAME_LENGTH = 255;
 const MAX_PASSWORD_LENGTH = 1024;
 const MAX_COMMAND_LENGTH = 4096;

@@ -1,7 +1,8 @@
 import type { HostKey, SshConnection } from 'lanterm-engine/client/Engine';
+import { isEngineError } from 'lanterm-engine/client/EngineError';
 import type { Host } from '../hosts/Host';
 import { oneLine } from '../net/networkText';
-import { cancelled, failed, isEngineError } from './failures';
+import { cancelled, failed } from './failures';
 import type { LoginContext } from './LoginContext';
 import { reachHost, type Reached, type Terms } from './reachHost';
 

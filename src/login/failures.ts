@@ -1,4 +1,4 @@
-import { EngineError, type ErrorKind } from 'lanterm-engine/client/EngineError';
+import { EngineError } from 'lanterm-engine/client/EngineError';
 import type { Host } from '../hosts/Host';
 import { explainRefusal, type Refusal } from '../hosts/Outcome';
 import { oneLine } from '../net/networkText';
@@ -28,10 +28,6 @@ export function refused(refusal: Refusal): LoginEnded {
   if (refusal.kind === 'cancelled') return cancelled();
   const { message, detail } = explainRefusal(refusal);
   return failed(message, detail);
-}
-
-export function isEngineError(error: unknown, ...kinds: ErrorKind[]): error is EngineError {
-  return error instanceof EngineError && kinds.includes(error.kind);
 }
 
 export function resultOfError(error: unknown, host: Host, accessDenied: boolean): NoLogin {

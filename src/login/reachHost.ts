@@ -1,9 +1,8 @@
 import type { SshConnectResult, SshOptions } from 'lanterm-engine/client/Engine';
-import { EngineError, type ErrorKind } from 'lanterm-engine/client/EngineError';
+import { EngineError, isEngineError, type ErrorKind } from 'lanterm-engine/client/EngineError';
 import { resolveHost } from '../net/resolveHost';
 import type { Clock } from '../platform/Clock';
 import { REPLY_LIMIT_MS } from './Dialogue';
-import { isEngineError } from './failures';
 import type { LoginContext } from './LoginContext';
 
 const KEEPALIVE_MS = 15_000;

@@ -1,5 +1,6 @@
 import type { Engine } from 'lanterm-engine/client/Engine';
-import { EngineError, type ErrorKind } from 'lanterm-engine/client/EngineError';
+import { isEngineError, type ErrorKind } from 'lanterm-engine/client/EngineError';
+import { isIpv6 } from './typedHost';
 import { isIpAddress } from './typedTarget';
 
 const LOOKUP_TIMEOUT_MS = 5000;
@@ -18,13 +19,9 @@ export async function resolveHost(
     const addresses = await engine.resolveHost(host, LOOKUP_TIMEOUT_MS);
     return [...addresses.filter(address => !isIpv6(address)), ...addresses.filter(isIpv6)];
   } catch (error) {
-    if (error instanceof EngineError && NAME_ERRORS.includes(error.kind)) return [];
+    if (isEngineError(error, ...NAME_ERRORS)) return [];
     throw error;
   }
-}
-
-export function isIpv6(address: string): boolean {
-  return address.includes(':');
 }
 
 /** Longer names, such as `files.office.local`, belong to an office's own DNS. */

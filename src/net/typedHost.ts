@@ -10,7 +10,7 @@ export const MAX_PORT = 65535;
 export function parseHost(typed: string): Parsed<string> {
   const text = tidy(typed).replace(/\.$/, '');
   if (text === '') return refuse('Enter an address or a host name.');
-  if (text.includes(':')) return parseIpv6(text);
+  if (isIpv6(text)) return parseIpv6(text);
   // No host name ends in a number, so this is an address, well typed or not.
   if (/(^|[.,])(\d+|0x[\da-f]+)$/i.test(text)) return parseIpv4(text);
   return parseHostName(text.toLowerCase());
@@ -28,6 +28,10 @@ export function parseIpv4(typed: string): Parsed<string> {
     }
   }
   return accept(text);
+}
+
+export function isIpv6(host: string): boolean {
+  return host.includes(':');
 }
 
 function parseIpv6(text: string): Parsed<string> {

@@ -1,6 +1,7 @@
 import { accept, refuse, type Parsed } from './Parsed';
+import { SSH_PORT } from './ports/portRoles';
 import { isSshCommand, parseSshCommand, type SshCommand } from './sshCommand';
-import { parseHost, parsePort } from './typedHost';
+import { isIpv6, parseHost, parsePort } from './typedHost';
 import { tidy } from './typedText';
 
 export interface Target {
@@ -10,11 +11,10 @@ export interface Target {
 }
 
 const MAX_TYPED_LENGTH = 4096;
-const SSH_PORT = '22';
 const SCHEME_PORTS: Record<string, string> = {
   'http://': '80',
   'https://': '443',
-  'ssh://': SSH_PORT,
+  'ssh://': String(SSH_PORT),
 };
 
 /** Scheme, user, host with port, and path. All but the host are optional. */
@@ -26,7 +26,7 @@ export function parseTarget(typed: string): Parsed<Target> {
   const text = tidy(typed);
   if (!isSshCommand(text)) return parseDestination({ destination: text });
   const command = parseSshCommand(text);
-  return command.ok ? parseDestination(command.value, SSH_PORT) : command;
+  return command.ok ? parseDestination(command.value, String(SSH_PORT)) : command;
 }
 
 function parseDestination(given: SshCommand, usualPort?: string): Parsed<Target> {
@@ -60,9 +60,9 @@ function splitOffPort(authority: string): [host: string, port: string | undefine
 
 /** Whether a host that `parseTarget` gave is an address rather than a name. */
 export function isIpAddress(host: string): boolean {
-  return host.includes(':') || /^[\d.]+$/.test(host);
+  return isIpv6(host) || /^[\d.]+$/.test(host);
 }
 
 export function hostAndPort(host: string, port: number): string {
-  return host.includes(':') ? `[${host}]:${port}` : `${host}:${port}`;
+  return isIpv6(host) ? `[${host}]:${port}` : `${host}:${port}`;
 }

@@ -1,6 +1,6 @@
 import type { ShellEnd, ShellOptions, SshConnection } from 'lanterm-engine/client/Engine';
+import { isEngineError } from 'lanterm-engine/client/EngineError';
 import type { Size } from '../../terminal-page/messages';
-import { isEngineError } from '../login/failures';
 import type { Clock } from '../platform/Clock';
 import type { Output } from './Output';
 

@@ -1,6 +1,7 @@
 import ipaddr from 'ipaddr.js';
 import type { NetworkStore } from '../net/NetworkStore';
-import { isIpv6, isMdnsName, resolveHost } from '../net/resolveHost';
+import { isMdnsName, resolveHost } from '../net/resolveHost';
+import { isIpv6 } from '../net/typedHost';
 import { isIpAddress } from '../net/typedTarget';
 import type { Run } from '../scan/Run';
 import { ToolError, type ToolFailure } from './ToolError';

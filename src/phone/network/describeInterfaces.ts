@@ -1,5 +1,6 @@
 import type { InterfaceAddress, JoinedNetwork } from 'lanterm-engine/specs/NativeNetwork';
 import { hasHost, subnetOf } from '../../net/subnet';
+import { isIpv6 } from '../../net/typedHost';
 import type { NetworkInterface } from '../../platform/NetworkStatus';
 import { interfaceKind } from './interfaceKind';
 
@@ -53,10 +54,6 @@ function mainIpv4(addresses: InterfaceAddress[]): NetworkInterface['ipv4'] {
   // A self-assigned address can linger beside the one that a slow router gave.
   const main = real.find(({ address }) => !address.startsWith('169.254.')) ?? real[0];
   return main && { address: main.address, prefixLength: main.prefixLength };
-}
-
-function isIpv6(address: string): boolean {
-  return address.includes(':');
 }
 
 function isLinkLocalIpv6(address: string): boolean {

@@ -1,6 +1,7 @@
 import type { DnsRecord, RecordType } from 'lanterm-engine/client/Engine';
 import type { NetworkStore } from '../../net/NetworkStore';
-import { isIpv6, isMdnsName, resolveHost } from '../../net/resolveHost';
+import { isMdnsName, resolveHost } from '../../net/resolveHost';
+import { isIpv6 } from '../../net/typedHost';
 import { hostAndPort, isIpAddress, type Target } from '../../net/typedTarget';
 import { errorKind } from '../../scan/outcome';
 import type { Job } from '../Job';
